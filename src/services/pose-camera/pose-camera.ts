@@ -1,15 +1,10 @@
-import type { DetectedJump } from '@/counting/jump-event'
-import type { PoseFrame } from '@/counting/pose-frame'
+import type { PlayerSample, PosePipelineOptions } from '@/counting/pose-pipeline'
 import type { PermissionStatus } from '@/services/permission-status'
 import type { ComponentType } from 'react'
 
 export type CameraFacing = 'front' | 'rear'
 
-export interface PlayerSample {
-  pose: PoseFrame
-  /** Jumps that this frame confirmed. */
-  jumps: DetectedJump[]
-}
+export type { PlayerSample }
 
 /** The result of one camera frame. Every time in it is on the monotonic `Clock`. */
 export interface CameraSample {
@@ -23,11 +18,8 @@ export interface CameraFailure {
   cause: unknown
 }
 
-export interface PoseCameraViewProps {
+export interface PoseCameraViewProps extends PosePipelineOptions {
   facing: CameraFacing
-  playerCount: 1 | 2
-  /** `game` also counts a single low hop, so that no input is lost or late. */
-  detectorMode: 'workout' | 'game'
   isActive: boolean
   /** Called on the JavaScript thread, once per frame. It must not set React state per frame. */
   onSample: (sample: CameraSample) => void

@@ -1,0 +1,200 @@
+import { computeCrop } from './pose-crop'
+import { decodePose } from './pose-decoder'
+import { MIN_POSE_PRESENCE } from './pose-frame'
+import { computeRoiOffset, computeSideRatio, followRoi, smoothRoi } from './roi-follower'
+import { listSearchRois } from './roi-search'
+import { createTrackingAnchor, matchesAnchor, takeProbeRoi, updateAnchor } from './tracking-anchor'
+
+import type { Crop, Lane, Roi } from './pose-crop'
+import type { PoseEstimate, PoseModelOutput } from './pose-decoder'
+import type { PoseFrame } from './pose-frame'
+import type { TrackingAnchor } from './tracking-anchor'
+
+interface Acquisition {
+  kind: 'acquiring'
+  frameCount: number
+  confidentFrameCount: number
+  /** Reported once the candidate passes the gate, so that a jump under way is not lost. */
+  poses: PoseFrame[]
+}
+
+interface Track {
+  kind: 'tracking'
+  /** The person's smoothed ROI. */
+  personRoi: Roi
+  /** The crop's ROI, which follows `personRoi` with hysteresis. */
+  heldRoi: Roi
+  lastSeenMs: number
+  lastUprightMs: number
+  /** Whether the next crop is of the anchor instead of `heldRoi`. */
+  isProbing: boolean
+}
+
+/** Finds and follows one person with one model run per frame. */
+export interface PoseTracker {
+  aspectRatio: number
+  lane: Lane
+  searchRois: Roi[]
+  searchIndex: number
+  searchFrameCount: number
+  phase: { kind: 'searching' } | Acquisition | Track
+  anchor: TrackingAnchor
+  /** The window that the model must see in the next frame. */
+  crop: Crop
+}
+
+const GATE_PRESENCE = 0.8
+const GATE_FRAME_COUNT = 5
+const MAX_ACQUISITION_FRAME_COUNT = 12
+/** A crop further from the person than this gives landmarks too biased to measure a lift. */
+const MAX_USABLE_OFFSET = 0.12
+const MAX_USABLE_SIDE_RATIO = 1.3
+/** One search frame in this many retries the most probable ROI. */
+const SEARCH_RETRY_INTERVAL = 3
+/** How long the ROI is held over frames without the person, such as a blurred or occluded one. */
+const LOSS_TIMEOUT_MS = 200
+/** A body that stays horizontal this long is furniture, or is not about to jump. */
+const UPRIGHT_TIMEOUT_MS = 2000
+
+export function createPoseTracker(aspectRatio: number, lane: Lane): PoseTracker {
+  'worklet'
+  const searchRois = listSearchRois(aspectRatio, lane)
+  return {
+    aspectRatio,
+    lane,
+    searchRois,
+    searchIndex: 0,
+    searchFrameCount: 0,
+    phase: { kind: 'searching' },
+    anchor: createTrackingAnchor(),
+    crop: computeCrop(searchRois[0], aspectRatio, lane),
+  }
+}
+
+function setNextRoi(tracker: PoseTracker, roi: Roi): void {
+  'worklet'
+  tracker.crop = computeCrop(roi, tracker.aspectRatio, tracker.lane)
+}
+
+function advanceSearch(tracker: PoseTracker): void {
+  'worklet'
+  tracker.phase = { kind: 'searching' }
+  tracker.searchFrameCount++
+  const retryRoi = tracker.anchor.roi ?? (tracker.searchFrameCount > tracker.searchRois.length ? tracker.searchRois[0] : null)
+  if (retryRoi !== null && tracker.searchFrameCount % SEARCH_RETRY_INTERVAL === 0) {
+    setNextRoi(tracker, retryRoi)
+    return
+  }
+  tracker.searchIndex = (tracker.searchIndex + 1) % tracker.searchRois.length
+  setNextRoi(tracker, tracker.searchRois[tracker.searchIndex])
+}
+
+function restartSearch(tracker: PoseTracker): void {
+  'worklet'
+  tracker.phase = { kind: 'searching' }
+  tracker.searchIndex = 0
+  tracker.searchFrameCount = 0
+  tracker.anchor.dwell = null
+  setNextRoi(tracker, tracker.searchRois[0])
+}
+
+function startTrack(tracker: PoseTracker, roi: Roi, timestampMs: number): void {
+  'worklet'
+  setNextRoi(tracker, followRoi(tracker.crop.roi, roi))
+  tracker.phase = {
+    kind: 'tracking',
+    personRoi: roi,
+    heldRoi: tracker.crop.roi,
+    lastSeenMs: timestampMs,
+    lastUprightMs: timestampMs,
+    isProbing: false,
+  }
+}
+
+/** The model also reports bodies in the black padding, so the hips must lie in the lane. */
+function isPersonPresent(tracker: PoseTracker, { presence, roi }: PoseEstimate): boolean {
+  'worklet'
+  const x = roi.centerX / tracker.aspectRatio
+  return presence >= MIN_POSE_PRESENCE && x >= tracker.lane.minX && x <= tracker.lane.maxX
+}
+
+function isConfident(estimate: PoseEstimate): boolean {
+  'worklet'
+  return estimate.presence >= GATE_PRESENCE && estimate.isUpright
+}
+
+function isCropUsable(cropRoi: Roi, personRoi: Roi): boolean {
+  'worklet'
+  return computeRoiOffset(personRoi, cropRoi) <= MAX_USABLE_OFFSET && computeSideRatio(personRoi, cropRoi) <= MAX_USABLE_SIDE_RATIO
+}
+
+function stepAcquisition(tracker: PoseTracker, acquisition: Acquisition, estimate: PoseEstimate, pose: PoseFrame): PoseFrame[] {
+  'worklet'
+  acquisition.frameCount++
+  if (pose.landmarks === null || acquisition.frameCount > MAX_ACQUISITION_FRAME_COUNT) {
+    advanceSearch(tracker)
+    return [{ ...pose, landmarks: null }]
+  }
+  acquisition.confidentFrameCount = isConfident(estimate) ? acquisition.confidentFrameCount + 1 : 0
+  if (isConfident(estimate) && isCropUsable(tracker.crop.roi, estimate.roi))
+    acquisition.poses.push(pose)
+  else
+    acquisition.poses = []
+
+  if (acquisition.confidentFrameCount >= GATE_FRAME_COUNT && acquisition.poses.length > 0) {
+    startTrack(tracker, estimate.roi, pose.timestampMs)
+    return acquisition.poses
+  }
+  // The model's ROI is biased towards the crop, so it converges only without hysteresis.
+  tracker.phase = acquisition
+  setNextRoi(tracker, estimate.roi)
+  return []
+}
+
+function stepProbe(tracker: PoseTracker, track: Track, estimate: PoseEstimate, pose: PoseFrame): PoseFrame[] {
+  'worklet'
+  const isOtherPerson = computeRoiOffset(estimate.roi, track.personRoi) > MAX_USABLE_OFFSET
+  if (pose.landmarks !== null && isConfident(estimate) && isOtherPerson && matchesAnchor(tracker.anchor, estimate.roi)) {
+    startTrack(tracker, estimate.roi, pose.timestampMs)
+    return [pose]
+  }
+  track.isProbing = false
+  setNextRoi(tracker, track.heldRoi)
+  return []
+}
+
+function stepTrack(tracker: PoseTracker, track: Track, estimate: PoseEstimate, pose: PoseFrame): PoseFrame[] {
+  'worklet'
+  const { timestampMs } = pose
+  if (estimate.isUpright)
+    track.lastUprightMs = timestampMs
+  if (pose.landmarks === null || timestampMs - track.lastUprightMs > UPRIGHT_TIMEOUT_MS) {
+    if (timestampMs - track.lastSeenMs > LOSS_TIMEOUT_MS)
+      restartSearch(tracker)
+    return [{ ...pose, landmarks: null }]
+  }
+  track.personRoi = smoothRoi(track.personRoi, estimate.roi, timestampMs - track.lastSeenMs)
+  track.heldRoi = computeCrop(followRoi(track.heldRoi, track.personRoi), tracker.aspectRatio, tracker.lane).roi
+  track.lastSeenMs = timestampMs
+  updateAnchor(tracker.anchor, track.personRoi, timestampMs)
+  const probeRoi = takeProbeRoi(tracker.anchor, track.personRoi, timestampMs)
+  track.isProbing = probeRoi !== null
+  setNextRoi(tracker, probeRoi ?? track.heldRoi)
+  return [pose]
+}
+
+/**
+ * Takes the model's `output` for `tracker.crop` and sets the next crop. Returns the poses that are
+ * now settled, oldest first: usually this frame's, none during acquisition, and several at its end.
+ */
+export function stepPoseTracker(tracker: PoseTracker, output: PoseModelOutput, timestampMs: number): PoseFrame[] {
+  'worklet'
+  const { aspectRatio, phase } = tracker
+  const estimate = decodePose(output, tracker.crop.roi, aspectRatio)
+  const landmarks = isPersonPresent(tracker, estimate) ? estimate.landmarks : null
+  const pose = { timestampMs, aspectRatio, presence: estimate.presence, landmarks }
+  if (phase.kind === 'tracking')
+    return phase.isProbing ? stepProbe(tracker, phase, estimate, pose) : stepTrack(tracker, phase, estimate, pose)
+  const acquisition: Acquisition = phase.kind === 'acquiring' ? phase : { kind: 'acquiring', frameCount: 0, confidentFrameCount: 0, poses: [] }
+  return stepAcquisition(tracker, acquisition, estimate, pose)
+}
