@@ -12,6 +12,7 @@ export interface MusicTrack {
   play: () => void
   pause: () => void
   seekTo: (positionMs: number) => void
+  getPositionMs: () => number
   setVolume: (volume: number) => void
   release: () => void
 }

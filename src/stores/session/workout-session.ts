@@ -1,0 +1,123 @@
+import { formatISO } from 'date-fns'
+import { shallow } from 'zustand/shallow'
+import { createStore } from 'zustand/vanilla'
+
+import { updateFrameRate } from '@/domain/session/frame-rate'
+import { assessFraming } from '@/domain/session/framing'
+import { isPhoneTilted, updatePhonePosture } from '@/domain/session/phone-posture'
+import { applySessionEvent, recordJump } from '@/domain/session/session-events'
+import { createRecording, createSessionSnapshot } from '@/domain/session/session-snapshot'
+import { createSessionState, getClockMs } from '@/domain/session/session-state'
+
+import type { FrameRateWindow } from '@/domain/session/frame-rate'
+import type { PhoneMotionSample, PhonePosture } from '@/domain/session/phone-posture'
+import type { SessionEvent } from '@/domain/session/session-events'
+import type { SessionSnapshot } from '@/domain/session/session-snapshot'
+import type { FinishReason, PauseReason, PlayerIndex } from '@/domain/session/session-state'
+import type { WorkoutConfig } from '@/domain/session/workout-config'
+import type { WorkoutRecording } from '@/domain/session/workout-recording'
+import type { GameJump } from '@/games/simulation'
+import type { CancelTimer, Clock } from '@/services/clock/clock'
+import type { CameraSample } from '@/services/pose-camera/pose-camera'
+import type { JumpSource } from '@contracts/workout'
+import type { StoreApi } from 'zustand/vanilla'
+
+/** Bounds how late a beep or a timer digit can be. Durations do not depend on it. */
+const TICK_INTERVAL_MS = 100
+
+export interface WorkoutSessionState extends SessionSnapshot {
+  isFrameRateLow: boolean
+}
+
+/** The workout state machine, bound to a `Clock`. Its store changes only when something on screen does. */
+export interface WorkoutSession extends Pick<StoreApi<WorkoutSessionState>, 'getState' | 'getInitialState' | 'subscribe'> {
+  /** Becomes the id of the saved workout. */
+  id: string
+  config: WorkoutConfig
+  startTicking: () => CancelTimer
+  pause: (reason: PauseReason) => void
+  resume: () => void
+  finish: (reason: FinishReason) => void
+  /** Keeps the count, and resumes a paused workout. */
+  switchSource: (source: JumpSource) => void
+  setForeground: (isForeground: boolean) => void
+  /** `timeMs` is when the jump happened, on the monotonic `Clock`. */
+  addJump: (timeMs: number, playerIndex?: PlayerIndex) => void
+  handleCameraSample: (sample: CameraSample) => void
+  handlePhoneMotion: (sample: PhoneMotionSample) => void
+  /** Reports each jump that counts, with its time on the workout clock. */
+  subscribeToJumps: (listener: (jump: GameJump) => void) => () => void
+  /** The workout clock now. It excludes pauses. */
+  getClockMs: () => number
+  getRecording: (playerIndex?: PlayerIndex) => WorkoutRecording
+}
+
+interface WorkoutSessionOptions {
+  id: string
+  config: WorkoutConfig
+  source: JumpSource
+  clock: Clock
+}
+
+export function createWorkoutSession({ id, config, source, clock }: WorkoutSessionOptions): WorkoutSession {
+  const getNowMs = (): number => Math.round(clock.getMonotonicMs())
+  const state = createSessionState(config, source, getNowMs())
+  const jumpListeners = new Set<(jump: GameJump) => void>()
+  const { setState, ...store } = createStore<WorkoutSessionState>(() => ({ ...createSessionSnapshot(state), isFrameRateLow: false }))
+  let startedAt: string | null = null
+  let posture: PhonePosture | null = null
+  let frameRate: FrameRateWindow | null = null
+
+  function publishState(): void {
+    if (state.startMs !== null)
+      startedAt ??= formatISO(clock.getWallTimeMs() - (state.nowMs - state.startMs))
+    const nextState = { ...createSessionSnapshot(state), isFrameRateLow: frameRate?.isLow ?? false }
+    if (!shallow(nextState, store.getState()))
+      setState(nextState, true)
+  }
+
+  function dispatch(event: SessionEvent): void {
+    applySessionEvent(state, event, getNowMs())
+    publishState()
+  }
+
+  function addJump(timeMs: number, playerIndex: PlayerIndex = 0): void {
+    const isCounted = recordJump(state, { timeMs: Math.round(timeMs), playerIndex }, getNowMs())
+    publishState()
+    if (isCounted)
+      jumpListeners.forEach(listener => listener({ timeMs: getClockMs(state, Math.min(timeMs, state.nowMs)), playerIndex }))
+  }
+
+  return {
+    ...store,
+    id,
+    config,
+    addJump,
+    startTicking: () => clock.startInterval(() => dispatch({ type: 'tick' }), TICK_INTERVAL_MS),
+    pause: reason => dispatch({ type: 'pause', reason }),
+    resume: () => dispatch({ type: 'resume' }),
+    finish: reason => dispatch({ type: 'finish', reason }),
+    setForeground: isForeground => dispatch({ type: 'foreground', isForeground }),
+    switchSource(nextSource) {
+      posture = null
+      frameRate = null
+      dispatch({ type: 'switchSource', source: nextSource })
+    },
+    handleCameraSample({ timestampMs, players }) {
+      frameRate = updateFrameRate(frameRate, timestampMs)
+      dispatch({ type: 'framing', issue: assessFraming(players.map(player => player.pose), posture !== null && isPhoneTilted(posture)) })
+      players.forEach((player, playerIndex) => player.jumps.forEach(jump => addJump(jump.t, playerIndex as PlayerIndex)))
+    },
+    handlePhoneMotion(sample) {
+      posture = updatePhonePosture(posture, sample)
+      if (posture.isCarried !== store.getState().isPhoneCarried)
+        dispatch({ type: 'phoneCarried', isCarried: posture.isCarried })
+    },
+    subscribeToJumps(listener) {
+      jumpListeners.add(listener)
+      return () => jumpListeners.delete(listener)
+    },
+    getClockMs: () => getClockMs(state, clock.getMonotonicMs()),
+    getRecording: playerIndex => createRecording(state, startedAt ?? formatISO(clock.getWallTimeMs()), playerIndex),
+  }
+}
