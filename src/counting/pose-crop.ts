@@ -7,7 +7,7 @@ export const MODEL_INPUT_LENGTH = MODEL_INPUT_SIZE * MODEL_INPUT_SIZE * CHANNEL_
  * Sides of the squares into which a frame is letterboxed, in pixels, about 25% apart. The resizer
  * cannot crop, so the size sets the zoom and the model input is copied from the result row by row.
  */
-export const RESIZE_SIZES = [128, 160, 200, 256, 320, 400, 512, 640, 800, 1024]
+export const RESIZE_SIZES = [160, 200, 256, 320, 400, 512, 640, 800, 1024]
 
 /** A square region of interest. Every value is in frame heights, from the frame's top left corner. */
 export interface Roi {

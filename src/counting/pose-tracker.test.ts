@@ -1,0 +1,239 @@
+import fc from 'fast-check'
+
+import { FRAMING_PRESETS } from '@dev/synthetic-jumper/projection'
+import { createSyntheticJumper } from '@dev/synthetic-jumper/synthetic-jumper'
+import { createCameraRig } from '@test/fake-camera-rig'
+
+import { LANDMARK_INDEX } from './pose-frame'
+import { createPosePipeline, planCrops, stepPosePipeline } from './pose-pipeline'
+
+jest.mock('react-native-worklets', () => ({ scheduleOnRN: (callback, value) => callback(value) }))
+
+const PORTRAIT = 9 / 16
+const LANDSCAPE = 16 / 9
+
+function getNoseX(pose) {
+  return pose.landmarks[LANDMARK_INDEX.nose].x
+}
+
+/** Walks across a landscape frame from `startMs`, nearer to the camera than the players. */
+function createBystander(startMs, durationMs) {
+  const person = createSyntheticJumper({ aspectRatio: LANDSCAPE, bodyHeight: 0.8, floorY: 0.95 })
+  return {
+    sampleFrame(timestampMs) {
+      const progress = (timestampMs - startMs) / durationMs
+      person.setInView(progress >= 0 && progress <= 1)
+      person.setFraming({ centreX: progress })
+      return person.sampleFrame(timestampMs)
+    },
+  }
+}
+
+function transformPoses(person, transformPose) {
+  return { sampleFrame: timestampMs => transformPose(person.sampleFrame(timestampMs)) }
+}
+
+describe('acquisition', () => {
+  it.each([
+    ['portrait', PORTRAIT],
+    ['landscape', LANDSCAPE],
+  ])('finds a person of 45%% of the frame height anywhere in a %s frame within 2 s', (_, aspectRatio) => {
+    fc.assert(fc.property(fc.integer({ min: 12, max: 88 }), fc.integer({ min: 55, max: 98 }), (xPercent, floorPercent) => {
+      const person = createSyntheticJumper({ aspectRatio, bodyHeight: 0.45, centreX: xPercent / 100, floorY: floorPercent / 100 })
+      const rig = createCameraRig({ people: [person] })
+
+      rig.captureFor(2000)
+
+      expect(getNoseX(rig.getPose())).toBeCloseTo(xPercent / 100, 1)
+    }), { seed: 1, numRuns: 25 })
+  })
+
+  it('reports no person before five confident frames', () => {
+    const rig = createCameraRig({ people: [createSyntheticJumper()] })
+
+    rig.captureFrames(5)
+
+    expect(rig.samples.map(sample => sample.players[0].pose.landmarks !== null)).toEqual([false, false, false, false, true])
+  })
+
+  it('counts a jump that takes off during acquisition', () => {
+    const jumper = createSyntheticJumper()
+    jumper.jump(10)
+    const rig = createCameraRig({ people: [{ sampleFrame: timestampMs => jumper.sampleFrame(timestampMs + 300) }] })
+    jumper.sampleFrame(0)
+
+    rig.captureFor(6000)
+
+    expect(rig.getJumpCount()).toBe(10)
+  })
+
+  it('rejects a body whose presence stays under the gate', () => {
+    const rig = createCameraRig({ people: [transformPoses(createSyntheticJumper(), pose => ({ ...pose, presence: 0.7 }))] })
+
+    rig.captureFor(3000)
+
+    expect(rig.samples.filter(sample => sample.players[0].pose.landmarks !== null)).toEqual([])
+  })
+
+  it('rejects a horizontal body', () => {
+    const rotatePose = pose => ({ ...pose, landmarks: pose.landmarks.map(({ x, y, visibility }) => ({ x: y, y: x, visibility })) })
+    const rig = createCameraRig({ people: [transformPoses(createSyntheticJumper({ aspectRatio: 1 }), rotatePose)] })
+
+    rig.captureFor(3000)
+
+    expect(rig.samples.filter(sample => sample.players[0].pose.landmarks !== null)).toEqual([])
+  })
+})
+
+describe('tracking', () => {
+  it('keeps the crop still while the person jumps', () => {
+    const jumper = createSyntheticJumper()
+    const rig = createCameraRig({ people: [jumper] })
+    rig.captureFor(1000)
+    const runSync = jest.spyOn(rig.engine.model, 'runSync')
+    const centerPixels = new Set()
+    jumper.jump(6)
+
+    for (let index = 0; index < 100; index++) {
+      rig.captureFrames(1)
+      centerPixels.add(new Float32Array(runSync.mock.lastCall[0][0]).subarray(98_688, 98_690).join())
+    }
+
+    expect(centerPixels.size).toBe(1)
+  })
+
+  it('follows a person who walks away from the camera', () => {
+    const person = createSyntheticJumper({ bodyHeight: 0.9, floorY: 0.98 })
+    const rig = createCameraRig({ people: [person] })
+    rig.captureFor(1000)
+
+    for (let step = 1; step <= 90; step++) {
+      person.setFraming({ bodyHeight: 0.9 - step * 0.006, floorY: 0.98 - step * 0.003 })
+      rig.captureFrames(1)
+    }
+
+    expect(rig.samples.slice(30).filter(sample => sample.players[0].pose.landmarks === null)).toEqual([])
+  })
+
+  it('counts with the feet out of frame', () => {
+    const jumper = createSyntheticJumper(FRAMING_PRESETS.feetHidden)
+    const rig = createCameraRig({ people: [jumper] })
+    rig.captureFor(1000)
+
+    jumper.jump(20)
+    rig.captureFor(11_000)
+
+    expect(rig.getJumpCount()).toBe(20)
+  })
+
+  it('reports no person once they have left', () => {
+    const jumper = createSyntheticJumper()
+    const rig = createCameraRig({ people: [jumper] })
+    rig.captureFor(1000)
+
+    jumper.setInView(false)
+    rig.captureFrames(1)
+
+    expect(rig.getPose().landmarks).toBeNull()
+  })
+
+  it('counts again after the person returns to another part of the frame', () => {
+    const jumper = createSyntheticJumper({ aspectRatio: LANDSCAPE, centreX: 0.25 })
+    const rig = createCameraRig({ people: [jumper] })
+    jumper.jump(5)
+    rig.captureFor(3500)
+    jumper.setInView(false)
+    rig.captureFor(5000)
+
+    jumper.setFraming({ centreX: 0.75 })
+    jumper.setInView(true)
+    rig.captureFor(2000)
+    jumper.jump(5)
+    rig.captureFor(3500)
+
+    expect(rig.getJumpCount()).toBe(10)
+  })
+
+  it('restarts tracking when the phone is rotated', () => {
+    const jumper = createSyntheticJumper({ aspectRatio: PORTRAIT, centreX: 0.4 })
+    const rig = createCameraRig({ people: [jumper] })
+    rig.captureFor(1000)
+
+    jumper.setFraming({ aspectRatio: LANDSCAPE })
+    rig.captureFor(1000)
+
+    expect(rig.getPose().aspectRatio).toBeCloseTo(LANDSCAPE)
+    expect(getNoseX(rig.getPose())).toBeCloseTo(0.4, 1)
+  })
+
+  it.each([1000, 3000])('fault 4: returns to the jumper after a bystander crosses in %i ms', (durationMs) => {
+    const jumper = createSyntheticJumper({ aspectRatio: LANDSCAPE })
+    const rig = createCameraRig({ people: [createBystander(4000, durationMs), jumper] })
+
+    rig.captureFor(4000 + durationMs)
+
+    expect(getNoseX(rig.getPose())).toBeCloseTo(0.5, 1)
+  })
+
+  it('fault 4: keeps the count when a bystander crosses the frame for 1 s', () => {
+    const jumper = createSyntheticJumper({ aspectRatio: LANDSCAPE })
+    const rig = createCameraRig({ people: [createBystander(4000, 1000), jumper] })
+
+    jumper.jump(20)
+    rig.captureFor(11_000)
+
+    expect(rig.getJumpCount()).toBe(20)
+  })
+
+  it('plans finite crops and counts nothing from arbitrary model output', () => {
+    const outputArbitrary = fc.record({ presence: fc.float(), landmarkValues: fc.float32Array({ minLength: 195, maxLength: 195 }) })
+    fc.assert(fc.property(fc.array(outputArbitrary, { maxLength: 30 }), (outputs) => {
+      const pipeline = createPosePipeline({ playerCount: 1, detectorMode: 'workout' })
+      outputs.forEach((output, index) => {
+        const [{ left, top }] = planCrops(pipeline, PORTRAIT)
+        expect(Number.isFinite(left + top)).toBe(true)
+        expect(stepPosePipeline(pipeline, [output], index * 33)[0].jumps).toEqual([])
+      })
+    }), { seed: 1, numRuns: 50 })
+  })
+})
+
+describe('two players', () => {
+  function createPlayers() {
+    return [0.27, 0.73].map((centreX, seed) => createSyntheticJumper({ aspectRatio: LANDSCAPE, centreX, seed }))
+  }
+
+  it('counts each half separately', () => {
+    const [left, right] = createPlayers()
+    const rig = createCameraRig({ people: [left, right], playerCount: 2 })
+
+    left.jump(12)
+    right.jump(7, 100)
+    rig.captureFor(7000)
+
+    expect([rig.getJumpCount(0), rig.getJumpCount(1)]).toEqual([12, 7])
+  })
+
+  it('does not move a tracker to the remaining player', () => {
+    const [left, right] = createPlayers()
+    right.setFraming({ centreX: 0.55 })
+    const rig = createCameraRig({ people: [left, right], playerCount: 2 })
+    rig.captureFor(1000)
+
+    left.setInView(false)
+    rig.captureFor(3000)
+
+    expect(rig.samples.slice(30).filter(sample => sample.players[0].pose.landmarks !== null)).toEqual([])
+  })
+
+  it('fault 4: keeps both counts and sides when a bystander crosses the frame for 1 s', () => {
+    const [left, right] = createPlayers()
+    const rig = createCameraRig({ people: [createBystander(4000, 1000), left, right], playerCount: 2 })
+
+    left.jump(20)
+    right.jump(14, 100)
+    rig.captureFor(11_000)
+
+    expect([rig.getJumpCount(0), rig.getJumpCount(1)]).toEqual([20, 14])
+  })
+})

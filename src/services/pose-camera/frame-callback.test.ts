@@ -1,0 +1,163 @@
+import { projectPose } from '@/components/camera/skeleton-geometry'
+import { LANDMARK_INDEX } from '@/counting/pose-frame'
+import { createSyntheticJumper } from '@dev/synthetic-jumper/synthetic-jumper'
+import { createCameraRig } from '@test/fake-camera-rig'
+import { copyToWorkletRuntime, findNonWorkletCaptures } from '@test/worklet-runtime'
+
+import { createFrameCallback, MAX_ERROR_COUNT } from './frame-callback'
+
+jest.mock('react-native-worklets', () => ({ scheduleOnRN: (callback, value) => callback(value) }))
+
+const LANDSCAPE = 16 / 9
+
+function throwError() {
+  throw new Error('native failure')
+}
+
+function createJumpingRig(options = {}) {
+  const jumper = createSyntheticJumper()
+  jumper.jump(10)
+  return createCameraRig({ people: [jumper], ...options })
+}
+
+describe('frame callback', () => {
+  it.each([
+    ['seconds', 'ios'],
+    ['nanoseconds', 'android'],
+  ])('converts timestamps in %s on %s to milliseconds', (_, platform) => {
+    const rig = createJumpingRig({ platform })
+
+    rig.captureFrames(31)
+
+    expect(rig.samples[30].timestampMs).toBeCloseTo(1000)
+  })
+
+  it.each(['ios', 'android'])('counts jumps on %s', (platform) => {
+    const rig = createJumpingRig({ platform })
+
+    rig.captureFor(6000)
+
+    expect(rig.getJumpCount()).toBe(10)
+  })
+
+  it.each([1, 2])('runs the model once per frame for each of %i players', (playerCount) => {
+    const rig = createJumpingRig({ playerCount })
+
+    rig.captureFrames(60)
+
+    expect(rig.engine.getRunCount()).toBe(60 * playerCount)
+  })
+
+  it('disposes every frame', () => {
+    const rig = createJumpingRig()
+
+    rig.captureFrames(10)
+
+    expect(rig.frames.filter(frame => !frame.isDisposed)).toEqual([])
+  })
+
+  it('disposes the frame when the model throws', () => {
+    const rig = createJumpingRig()
+    jest.spyOn(rig.engine.model, 'runSync').mockImplementation(throwError)
+
+    rig.captureFrames(1)
+
+    expect(rig.frames[0].isDisposed).toBe(true)
+  })
+
+  it('disposes the resized frame when reading its pixels throws', () => {
+    const rig = createJumpingRig()
+    const dispose = jest.fn()
+    for (const resizer of Object.values(rig.engine.resizers))
+      jest.spyOn(resizer, 'resize').mockReturnValue({ getPixelBuffer: throwError, dispose })
+
+    rig.captureFrames(1)
+
+    expect(dispose).toHaveBeenCalledTimes(1)
+  })
+
+  it('continues without an error after one failed frame', () => {
+    const rig = createJumpingRig()
+    jest.spyOn(rig.engine.model, 'runSync').mockImplementationOnce(throwError)
+
+    rig.captureFrames(10)
+
+    expect([rig.samples.length, rig.errorMessages]).toEqual([9, []])
+  })
+
+  it('reports a persistent error once', () => {
+    const rig = createJumpingRig()
+    jest.spyOn(rig.engine.model, 'runSync').mockImplementation(throwError)
+
+    rig.captureFrames(MAX_ERROR_COUNT * 3)
+
+    expect(rig.errorMessages).toEqual(['Error: native failure'])
+  })
+})
+
+describe('a mirrored front camera whose sensor is rotated 90 degrees', () => {
+  const sensor = { isMirrored: true, isSensorRotated: true }
+
+  it('fault 5: gives the same count', () => {
+    const rig = createJumpingRig(sensor)
+
+    rig.captureFor(6000)
+
+    expect(rig.getJumpCount()).toBe(10)
+  })
+
+  it('fault 5: draws the overlay on the mirrored body', () => {
+    const person = createSyntheticJumper({ centreX: 0.3, jitter: 0 })
+    const rig = createCameraRig({ people: [person], ...sensor })
+    rig.captureFor(1000)
+
+    const { points } = projectPose(rig.getPose(), { width: 390, height: 800 }, 'cover')
+
+    // The 9:16 frame covers the view at 450×800, with 30 points cut from each side.
+    const expectedNose = person.sampleFrame(1000).landmarks[LANDMARK_INDEX.nose]
+    expect(points[LANDMARK_INDEX.nose].x).toBeCloseTo((1 - expectedNose.x) * 450 - 30, 0)
+    expect(points[LANDMARK_INDEX.nose].y).toBeCloseTo(expectedNose.y * 800, 0)
+  })
+
+  it('fault 5: credits the Versus side on which the preview shows the player', () => {
+    const [sensorLeft, sensorRight] = [0.25, 0.75].map(centreX => createSyntheticJumper({ aspectRatio: LANDSCAPE, centreX }))
+    const rig = createCameraRig({ people: [sensorLeft, sensorRight], playerCount: 2, ...sensor })
+
+    sensorLeft.jump(6)
+    rig.captureFor(4000)
+
+    expect([rig.getJumpCount(0), rig.getJumpCount(1)]).toEqual([0, 6])
+  })
+})
+
+describe('worklet compilation', () => {
+  const HOST_CAPTURES = ['engine', 'scheduleOnRN', 'onSensorSample', 'onError']
+
+  it('compiles every function that the callback reaches as a worklet', () => {
+    const onFrame = createFrameCallback({ engine: {}, platform: 'ios', playerCount: 1, detectorMode: 'workout' })
+
+    expect(findNonWorkletCaptures(onFrame, HOST_CAPTURES)).toEqual([])
+  })
+
+  it('detects a missing directive two calls deep', () => {
+    const inner = () => 1
+    function middle() {
+      'worklet'
+      return inner()
+    }
+    function outer() {
+      'worklet'
+      return middle()
+    }
+
+    expect(findNonWorkletCaptures(outer, [])).toEqual(['middle.inner'])
+  })
+
+  it('counts jumps in a separate runtime, from the compiled code and copies of its captures', () => {
+    const rig = createJumpingRig({ wrapCallback: onFrame => copyToWorkletRuntime(onFrame, HOST_CAPTURES) })
+
+    rig.captureFor(6000)
+
+    expect([rig.getJumpCount(), rig.errorMessages]).toEqual([10, []])
+  })
+})

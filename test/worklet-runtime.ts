@@ -1,0 +1,49 @@
+import { createContext, runInContext } from 'node:vm'
+
+/** What the worklets Babel plugin attaches to a function that has the 'worklet' directive. */
+interface Worklet {
+  __closure: Record<string, unknown>
+  __initData: { code: string }
+}
+
+function isWorklet(value: unknown): value is Worklet {
+  return typeof value === 'function' && '__workletHash' in value
+}
+
+function isObject(value: unknown): value is object {
+  return typeof value === 'object' && value !== null
+}
+
+/**
+ * Lists the paths of the values that `root` captures, at any depth, and that a worklet runtime cannot
+ * use: functions without the directive, and bindings that were still undefined when captured.
+ * `hostCaptures` names the captures that are native objects or are called through `scheduleOnRN`.
+ */
+export function findNonWorkletCaptures(root: unknown, hostCaptures: string[]): string[] {
+  function visit(value: unknown, path: string[]): string[] {
+    const children = isWorklet(value) ? value.__closure : value
+    if (!isObject(children))
+      return typeof value === 'function' || value === undefined ? [path.join('.')] : []
+    return Object.entries(children)
+      .filter(([name]) => !hostCaptures.includes(name))
+      .flatMap(([name, child]) => visit(child, [...path, name]))
+  }
+  return visit(root, [])
+}
+
+/** Rebuilds `worklet` in an empty JavaScript context, as react-native-worklets does on the camera thread. */
+export function copyToWorkletRuntime<Type>(worklet: Type, hostCaptures: string[]): Type {
+  const context = createContext({})
+  function copy(value: unknown): unknown {
+    if (isWorklet(value))
+      return runInContext(`(${value.__initData.code})`, context).bind({ __closure: copy(value.__closure) })
+    if (typeof value === 'function')
+      throw new TypeError(`${value.name} is captured by a worklet but has no 'worklet' directive`)
+    if (Array.isArray(value))
+      return value.map(copy)
+    return isObject(value)
+      ? Object.fromEntries(Object.entries(value).map(([name, child]) => [name, hostCaptures.includes(name) ? child : copy(child)]))
+      : value
+  }
+  return copy(worklet) as Type
+}
