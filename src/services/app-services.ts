@@ -1,0 +1,14 @@
+import type { Clock } from './clock/clock'
+import type { NetworkStatus } from './network-status/network-status'
+import type { KeyValueStorage } from './storage/key-value-storage'
+import type { SystemSettings } from './system-settings/system-settings'
+
+/** Everything the app takes from the device. An entry point passes the implementations. */
+export interface AppServices {
+  clock: Clock
+  /** Returns a random UUID. */
+  createId: () => string
+  networkStatus: NetworkStatus
+  storage: KeyValueStorage
+  systemSettings: SystemSettings
+}

@@ -1,0 +1,10 @@
+import type { AppContext, BackgroundTask } from './app-context'
+
+const BACKGROUND_TASKS: BackgroundTask[] = [
+]
+
+/** Returns the function that stops every task. */
+export function startBackgroundTasks(context: AppContext): () => void {
+  const stopFunctions = BACKGROUND_TASKS.map(startTask => startTask(context))
+  return () => stopFunctions.forEach(stopTask => stopTask())
+}
