@@ -1,0 +1,35 @@
+import type { ExpoConfig } from 'expo/config'
+
+/** Equal to `APPLICATION_ID` in contracts/product.ts, which this file cannot import. */
+const APPLICATION_ID = 'app.skipline'
+
+const config: ExpoConfig = {
+  name: 'Skipline',
+  slug: 'skipline',
+  version: '1.0.0',
+  scheme: 'skipline',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './src/assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './src/assets/images/android-icon-foreground.png',
+      monochromeImage: './src/assets/images/android-icon-monochrome.png',
+      backgroundColor: '#431407',
+    },
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-splash-screen', { image: './src/assets/images/splash.png', imageWidth: 200, backgroundColor: '#F7F7F8', dark: { backgroundColor: '#000000' } }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+}
+
+export default config

@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router'
+
+import { useStackOptions } from '@/hooks/use-stack-options'
+
+import type { ReactNode } from 'react'
+
+// A deep link opens on top of the drawer, so that Back leads to Home.
+export const unstable_settings = { anchor: '(drawer)' }
+
+export default function MainLayout(): ReactNode {
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Screen name="(drawer)" />
+    </Stack>
+  )
+}

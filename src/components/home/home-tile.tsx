@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native'
+
+import { AppText } from '@/components/ui/app-text'
+import { Card } from '@/components/ui/card'
+import { IconBadge } from '@/components/ui/icon-badge'
+import { spacing } from '@/theme/tokens'
+
+import type { IconName } from '@/components/ui/icon'
+import type { TintName } from '@/theme/colors'
+import type { PropsWithChildren, ReactNode } from 'react'
+
+interface HomeTileProps {
+  icon: IconName
+  tint: TintName
+  title: string
+  detail: string
+  onPress: () => void
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: { flexGrow: 1, flexBasis: '40%' },
+})
+
+export function HomeTile({ icon, tint, title, detail, onPress }: HomeTileProps): ReactNode {
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <IconBadge icon={icon} tint={tint} />
+      <View>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption" color="textSecondary">{detail}</AppText>
+      </View>
+    </Card>
+  )
+}
+
+/** Two tiles to a row. */
+export function HomeTileGrid({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.grid}>{children}</View>
+}

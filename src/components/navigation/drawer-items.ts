@@ -1,0 +1,15 @@
+import type { IconName } from '@/components/ui/icon'
+
+export interface DrawerItem {
+  /** The route's name within the drawer group. */
+  routeName: string
+  label: string
+  icon: IconName
+  section: typeof DRAWER_SECTIONS[number]
+}
+
+export const DRAWER_SECTIONS = ['Train', 'Play', 'Progress', 'App'] as const
+
+export const DRAWER_ITEMS: DrawerItem[] = [
+  { routeName: 'index', label: 'Home', icon: 'home-variant-outline', section: 'Train' },
+]

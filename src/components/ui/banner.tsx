@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useTheme } from '@/theme/theme'
+import { radius, spacing } from '@/theme/tokens'
+
+import { AppText } from './app-text'
+import { Button } from './button'
+import { Icon } from './icon'
+
+import type { IconName } from './icon'
+import type { TintName } from '@/theme/colors'
+import type { ReactNode } from 'react'
+
+interface BannerProps {
+  icon: IconName
+  title?: string
+  message: string
+  tint?: TintName
+  action?: { label: string, onPress: () => void }
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, borderRadius: radius.md },
+  content: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', marginTop: spacing.sm },
+})
+
+/** A notice within a screen, such as a denied permission or a failed save. */
+export function Banner({ icon, title, message, tint = 'amber', action }: BannerProps): ReactNode {
+  const { foreground, background } = useTheme().colors.tints[tint]
+  return (
+    <View role="alert" style={[styles.banner, { backgroundColor: background }]}>
+      <Icon name={icon} size={20} color={foreground} />
+      <View style={styles.content}>
+        {title !== undefined && <AppText variant="smallStrong">{title}</AppText>}
+        <AppText variant="small">{message}</AppText>
+        {action && <Button size="small" style={styles.action} {...action} />}
+      </View>
+    </View>
+  )
+}
