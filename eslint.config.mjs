@@ -89,7 +89,7 @@ export default antfu(
     rules: { 'complexity': ['error', 15], 'react-refresh/only-export-components': 'off' },
   },
   { files: TEST_FILES, rules: { 'max-lines-per-function': 'off' } },
-  { files: ['**/*.config.js'], rules: { 'ts/no-require-imports': 'off' } },
+  { files: ['**/*.js'], rules: { 'ts/no-require-imports': 'off' } },
   { files: ['**/*.json'], rules: { 'max-lines': 'off' } },
   { files: ['bench/**', 'dev/**', 'scripts/**'], rules: { 'no-console': 'off' } },
   restrictImports(['index.ts', 'src/**'], [NO_SERVER]),

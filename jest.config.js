@@ -25,7 +25,8 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     moduleNameMapper,
-    setupFilesAfterEnv: ['<rootDir>/test/setup-native-mocks.ts'],
+    testEnvironment: '<rootDir>/test/canvaskit-environment.js',
+    setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/setup-native-mocks.ts'],
     transformIgnorePatterns: [
       '/node_modules/(?!(.*react-native|expo|@expo|@expo-google-fonts|standard-navigation))',
       '/node_modules/react-native-reanimated/plugin/',

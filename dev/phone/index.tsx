@@ -1,0 +1,19 @@
+import { registerApp } from '@/register-app'
+import { createNativeServices } from '@/services/native-services'
+import { ControlPanel } from '@dev/control-panel/control-panel'
+import { PanelChoice } from '@dev/control-panel/panel-controls'
+import { createStandInNetworkStatus } from '@dev/stand-ins/stand-in-network-status'
+
+/** The real camera and sensors, with stand-ins for whatever needs a store or developer account. */
+const services = {
+  ...createNativeServices(),
+  networkStatus: createStandInNetworkStatus(),
+}
+
+const controlPanel = (
+  <ControlPanel>
+    <PanelChoice title="Connectivity" options={{ Online: true, Offline: false }} getValue={services.networkStatus.isOnline} setValue={services.networkStatus.setOnline} />
+  </ControlPanel>
+)
+
+registerApp(services, controlPanel)

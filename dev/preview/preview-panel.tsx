@@ -1,0 +1,24 @@
+import { router } from 'expo-router'
+import { useEffect } from 'react'
+
+import { useStores } from '@/hooks/use-app-context'
+import { ControlPanel } from '@dev/control-panel/control-panel'
+import { PanelChoice } from '@dev/control-panel/panel-controls'
+
+import type { PreviewHandle } from './preview-handle'
+import type { ReactNode } from 'react'
+
+export function PreviewPanel({ services, storage, clockDriver }: Omit<PreviewHandle, 'stores' | 'router'>): ReactNode {
+  const stores = useStores()
+
+  useEffect(() => {
+    window.skipline = { services, stores, storage, clockDriver, router }
+  }, [services, stores, storage, clockDriver])
+
+  return (
+    <ControlPanel>
+      <PanelChoice title="Clock" options={{ 'Stopped': 0, '1×': 1, '4×': 4, '16×': 16 }} getValue={clockDriver.getRate} setValue={clockDriver.setRate} />
+      <PanelChoice title="Connectivity" options={{ Online: true, Offline: false }} getValue={services.networkStatus.isOnline} setValue={services.networkStatus.setOnline} />
+    </ControlPanel>
+  )
+}

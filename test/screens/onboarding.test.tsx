@@ -1,0 +1,46 @@
+import { fireEvent, screen } from 'expo-router/testing-library'
+
+import { renderApp } from '@test/render-app'
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }))
+}
+
+async function renderBodyStep() {
+  const app = await renderApp({ isOnboarded: false })
+  pressButton('Get started')
+  fireEvent.press(screen.getByRole('radio', { name: 'Metric (kg)' }))
+  return app
+}
+
+describe('onboarding', () => {
+  it('saves the units, weight and source', async () => {
+    const { stores } = await renderBodyStep()
+
+    fireEvent.changeText(screen.getByLabelText('Body weight'), '72,5')
+    pressButton('Continue')
+    fireEvent.press(screen.getByRole('radio', { name: /Rear camera/ }))
+    pressButton('Let’s jump')
+
+    expect(stores.profile.getState()).toMatchObject({ unitSystem: 'metric', weightKg: 72.5, defaultSource: 'rearCam' })
+  })
+
+  it('opens Home without a weight', async () => {
+    await renderBodyStep()
+
+    pressButton('Continue')
+    pressButton('Let’s jump')
+
+    expect(await screen.findByText('No jumps yet today')).toBeOnTheScreen()
+  })
+
+  it('keeps an invalid weight and names the range', async () => {
+    await renderBodyStep()
+
+    fireEvent.changeText(screen.getByLabelText('Body weight'), '7')
+    pressButton('Continue')
+
+    expect(screen.getByText('Enter a weight from 20 to 300 kg.')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Body weight')).toHaveDisplayValue('7')
+  })
+})
