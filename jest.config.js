@@ -2,7 +2,7 @@ const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(contracts|dev|server|test)/(.*)$': '<rootDir>/$1/$2',
 }
-const roots = ['bench', 'contracts', 'dev', 'src', 'test'].map(directory => `<rootDir>/${directory}`)
+const roots = ['bench', 'contracts', 'dev', 'scripts', 'src', 'test'].map(directory => `<rootDir>/${directory}`)
 
 /** `*.test.ts` runs in plain Node: it cannot import React Native. */
 function createNodeProject(displayName, projectRoots) {

@@ -62,7 +62,7 @@ export const SKILLS = [
     level: 2,
     videoKey: 'side-straddle',
     summary: 'Land with your feet apart, then together.',
-    tips: ['Open to about shoulder width, no wider.', 'Let the rope pass before you spread your feet.', 'Keep your knees in line with your toes.'],
+    tips: ['Open to about shoulder width, no wider.', 'Change your stance in the air, once each turn.', 'Keep your knees in line with your toes.'],
   },
   {
     id: 'scissors',
