@@ -28,6 +28,8 @@ const MAX_CENTER_OFFSET = 0.3
 const MAX_SCALE_RATIO = 1.8
 /** ROI side per torso length, as the real model reports for an adult. */
 const ROI_SIDE_PER_TORSO = 4.2
+/** The real model reports the most central person, unless a nearer one overlaps them by this offset, in input sides. */
+const MAX_OCCLUSION_OFFSET = 0.1
 const SCAN_STEP = 5
 
 export function createFakeFrame(options: FakeFrameOptions): FakeFrame {
@@ -88,10 +90,12 @@ function isDetectable({ center, side }: ReturnType<typeof measureBody>): boolean
 
 function writeOutputs(people: PoseFrame[], input: Float32Array, [values, presence]: Float32Array[]): void {
   const view = readView(input)
-  const match = people
+  const candidates = people
     .filter(person => person.landmarks !== null && view.isVisible(measureBody(person.landmarks).center))
     .map(person => ({ person, body: measureBody(person.landmarks!.map(view.toInput)) }))
-    .find(({ body }) => isDetectable(body))
+    .filter(({ body }) => isDetectable(body))
+  const [centralX] = candidates.map(({ body }) => body.center.x).sort((a, b) => Math.abs(a - MODEL_INPUT_SIZE / 2) - Math.abs(b - MODEL_INPUT_SIZE / 2))
+  const match = candidates.find(({ body }) => Math.abs(body.center.x - centralX) <= MAX_OCCLUSION_OFFSET * MODEL_INPUT_SIZE)
   presence[0] = match?.person.presence ?? 0
   if (!match)
     return

@@ -1,3 +1,4 @@
+import { createContinuityFilter, filterPose } from './continuity-filter'
 import { computeCrop } from './pose-crop'
 import { decodePose } from './pose-decoder'
 import { MIN_POSE_PRESENCE } from './pose-frame'
@@ -5,6 +6,7 @@ import { computeRoiOffset, computeSideRatio, followRoi, smoothRoi } from './roi-
 import { listSearchRois } from './roi-search'
 import { createTrackingAnchor, matchesAnchor, takeProbeRoi, updateAnchor } from './tracking-anchor'
 
+import type { ContinuityFilter } from './continuity-filter'
 import type { Crop, Lane, Roi } from './pose-crop'
 import type { PoseEstimate, PoseModelOutput } from './pose-decoder'
 import type { PoseFrame } from './pose-frame'
@@ -28,6 +30,7 @@ interface Track {
   lastUprightMs: number
   /** Whether the next crop is of the anchor instead of `heldRoi`. */
   isProbing: boolean
+  continuity: ContinuityFilter
 }
 
 /** Finds and follows one person with one model run per frame. */
@@ -108,6 +111,7 @@ function startTrack(tracker: PoseTracker, roi: Roi, timestampMs: number): void {
     lastSeenMs: timestampMs,
     lastUprightMs: timestampMs,
     isProbing: false,
+    continuity: createContinuityFilter(roi, timestampMs),
   }
 }
 
@@ -171,8 +175,13 @@ function stepTrack(tracker: PoseTracker, track: Track, estimate: PoseEstimate, p
   if (pose.landmarks === null || timestampMs - track.lastUprightMs > UPRIGHT_TIMEOUT_MS) {
     if (timestampMs - track.lastSeenMs > LOSS_TIMEOUT_MS)
       restartSearch(tracker)
+    // Older poses cannot be reported after this one.
+    track.continuity.withheldPoses = []
     return [{ ...pose, landmarks: null }]
   }
+  const poses = filterPose(track.continuity, pose, estimate.roi)
+  if (poses.length === 0)
+    return poses
   track.personRoi = smoothRoi(track.personRoi, estimate.roi, timestampMs - track.lastSeenMs)
   track.heldRoi = computeCrop(followRoi(track.heldRoi, track.personRoi), tracker.aspectRatio, tracker.lane).roi
   track.lastSeenMs = timestampMs
@@ -180,7 +189,7 @@ function stepTrack(tracker: PoseTracker, track: Track, estimate: PoseEstimate, p
   const probeRoi = takeProbeRoi(tracker.anchor, track.personRoi, timestampMs)
   track.isProbing = probeRoi !== null
   setNextRoi(tracker, probeRoi ?? track.heldRoi)
-  return [pose]
+  return poses
 }
 
 /**
