@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process'
 
 import { defineConfig } from '@playwright/test'
 
-const previewPort = Number(process.env.PREVIEW_PORT ?? 8090)
+const previewPort = Number(process.env.PREVIEW_PORT ?? 8083)
 const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
 
 export default defineConfig({

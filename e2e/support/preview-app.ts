@@ -14,6 +14,8 @@ export class PreviewApp {
 
   /** Opens the app as it is: at Onboarding in a new test. */
   async open(path = '/'): Promise<void> {
+    // Without Metro's hot-reload socket, an edit during a run cannot restart the app.
+    await this.page.routeWebSocket('**/hot', () => {})
     await this.page.goto(path, { timeout: LAUNCH_TIMEOUT_MS })
     await this.page.waitForFunction(() => window.skipline !== undefined, undefined, { timeout: LAUNCH_TIMEOUT_MS })
     await this.page.addStyleTag({ content: '[data-testid="control-panel-handle"] { opacity: 0; pointer-events: none }' })
