@@ -15,9 +15,13 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSCameraUsageDescription: 'Skipline watches you through the camera to count your jumps. The picture never leaves your phone.',
+    },
   },
   android: {
     package: APPLICATION_ID,
+    permissions: ['android.permission.CAMERA'],
     adaptiveIcon: {
       foregroundImage: './src/assets/images/android-icon-foreground.png',
       monochromeImage: './src/assets/images/android-icon-monochrome.png',
@@ -27,6 +31,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './src/assets/images/splash.png', imageWidth: 200, backgroundColor: '#F7F7F8', dark: { backgroundColor: '#000000' } }],
+    ['react-native-fast-tflite', { enableCoreMLDelegate: true, enableAndroidGpuLibraries: true }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -1,4 +1,4 @@
-import { createContext, runInContext } from 'node:vm'
+import { runInNewContext } from 'node:vm'
 
 /** What the worklets Babel plugin attaches to a function that has the 'worklet' directive. */
 interface Worklet {
@@ -31,12 +31,11 @@ export function findNonWorkletCaptures(root: unknown, hostCaptures: string[]): s
   return visit(root, [])
 }
 
-/** Rebuilds `worklet` in an empty JavaScript context, as react-native-worklets does on the camera thread. */
+/** Rebuilds `worklet` outside its module, as react-native-worklets does on the camera thread. */
 export function copyToWorkletRuntime<Type>(worklet: Type, hostCaptures: string[]): Type {
-  const context = createContext({})
   function copy(value: unknown): unknown {
     if (isWorklet(value))
-      return runInContext(`(${value.__initData.code})`, context).bind({ __closure: copy(value.__closure) })
+      return runInNewContext(`(${value.__initData.code})`).bind({ __closure: copy(value.__closure) })
     if (typeof value === 'function')
       throw new TypeError(`${value.name} is captured by a worklet but has no 'worklet' directive`)
     if (Array.isArray(value))

@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useEffect } from 'react'
 
 import { useStores } from '@/hooks/use-app-context'
+import { CameraSection } from '@dev/control-panel/camera-section'
 import { ControlPanel } from '@dev/control-panel/control-panel'
 import { PanelChoice } from '@dev/control-panel/panel-controls'
 
@@ -17,6 +18,7 @@ export function PreviewPanel({ services, storage, clockDriver }: Omit<PreviewHan
 
   return (
     <ControlPanel>
+      <CameraSection camera={services.poseCamera} />
       <PanelChoice title="Clock" options={{ 'Stopped': 0, '1×': 1, '4×': 4, '16×': 16 }} getValue={clockDriver.getRate} setValue={clockDriver.setRate} />
       <PanelChoice title="Connectivity" options={{ Online: true, Offline: false }} getValue={services.networkStatus.isOnline} setValue={services.networkStatus.setOnline} />
     </ControlPanel>

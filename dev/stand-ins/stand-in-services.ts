@@ -1,5 +1,6 @@
 import { createManualClock } from '@test/manual-clock'
 
+import { createStandInCamera } from './camera/stand-in-camera'
 import { createStandInNetworkStatus } from './stand-in-network-status'
 import { createStandInSystemSettings } from './stand-in-system-settings'
 
@@ -21,6 +22,7 @@ export function createStandInServices({ storage, wallTimeMs }: StandInOptions) {
     clock,
     createId: (): string => crypto.randomUUID(),
     networkStatus: createStandInNetworkStatus(),
+    poseCamera: createStandInCamera(clock),
     storage,
     systemSettings: createStandInSystemSettings(),
   } satisfies AppServices

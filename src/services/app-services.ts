@@ -1,5 +1,6 @@
 import type { Clock } from './clock/clock'
 import type { NetworkStatus } from './network-status/network-status'
+import type { PoseCamera } from './pose-camera/pose-camera'
 import type { KeyValueStorage } from './storage/key-value-storage'
 import type { SystemSettings } from './system-settings/system-settings'
 
@@ -9,6 +10,7 @@ export interface AppServices {
   /** Returns a random UUID. */
   createId: () => string
   networkStatus: NetworkStatus
+  poseCamera: PoseCamera
   storage: KeyValueStorage
   systemSettings: SystemSettings
 }

@@ -4,6 +4,7 @@ import { createMMKV } from 'react-native-mmkv'
 
 import { systemClock } from './clock/system-clock'
 import { createNativeNetworkStatus } from './network-status/native-network-status'
+import { createNativePoseCamera } from './pose-camera/native-pose-camera'
 
 import type { AppServices } from './app-services'
 
@@ -12,6 +13,7 @@ export function createNativeServices(): AppServices {
     clock: systemClock,
     createId: randomUUID,
     networkStatus: createNativeNetworkStatus(),
+    poseCamera: createNativePoseCamera(systemClock),
     storage: createMMKV({ id: 'skipline' }),
     systemSettings: { openAppSettings: openSettings },
   }

@@ -67,19 +67,19 @@ export function NativeCameraView(props: NativeCameraViewProps) {
   })
   return (
     <FrameBox>
-    <Camera
-      style={StyleSheet.absoluteFill}
-      device={facing === 'front' ? 'front' : 'back'}
-      isActive={isActive}
-      outputs={[frameOutput]}
-      constraints={CONSTRAINTS}
-      mirrorMode={facing === 'front' ? 'on' : 'off'}
-      orientationSource="interface"
-      resizeMode="cover"
-      // Android's default SurfaceView ignores the clipping and opacity of a rounded inset.
-      implementationMode="compatible"
-      onError={cause => onFailure({ reason: 'cameraUnavailable', cause })}
-    />
+      <Camera
+        style={StyleSheet.absoluteFill}
+        device={facing === 'front' ? 'front' : 'back'}
+        isActive={isActive}
+        outputs={[frameOutput]}
+        constraints={CONSTRAINTS}
+        mirrorMode={facing === 'front' ? 'on' : 'off'}
+        orientationSource="interface"
+        resizeMode="cover"
+        // Android's default SurfaceView ignores the clipping and opacity of a rounded inset.
+        implementationMode="compatible"
+        onError={cause => onFailure({ reason: 'cameraUnavailable', cause })}
+      />
     </FrameBox>
   )
 }
