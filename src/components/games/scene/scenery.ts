@@ -3,6 +3,7 @@ import { interpolate, wrap } from '@/games/math'
 import { computeNoise, oscillate } from './animation'
 import { SPARKLE_PATH } from './effects'
 
+import type { Gradient } from './paint-style'
 import type { Painter } from './painter'
 import type { SceneContext } from './scene'
 import type { Viewport } from './viewport'
@@ -50,9 +51,27 @@ export interface TiledLayer {
   offsetX: number
 }
 
+/** The left edge of each tile that is on screen, for a layer that has scrolled `offsetX` to the left. */
+export function getTileOffsets(viewport: Viewport, tileWidth: number, offsetX: number): number[] {
+  const left = viewport.left - OVERSCAN
+  const firstX = left - wrap(left + offsetX, tileWidth)
+  return Array.from({ length: Math.ceil((viewport.right + OVERSCAN - firstX) / tileWidth) }, (_, index) => firstX + index * tileWidth)
+}
+
 /** Repeats a cached tile across the screen, for parallax. `drawTile` draws from x 0 to `tileWidth`. */
 export function drawTiledLayer(painter: Painter, viewport: Viewport, { key, tileWidth, offsetX }: TiledLayer, drawTile: () => void): void {
-  const left = viewport.left - OVERSCAN
-  for (let x = left - wrap(left + offsetX, tileWidth); x < viewport.right + OVERSCAN; x += tileWidth)
+  for (const x of getTileOffsets(viewport, tileWidth, offsetX))
     painter.drawGroup({ x }, () => painter.drawCached(key, drawTile))
+}
+
+const MOON_GRADIENT: Gradient = { type: 'radial', x: -0.35, y: -0.35, radius: 1.5, colors: ['#FFFFFF', '#E0E7FF', '#A5B4FC'] }
+/** x, y and radius, in moon radii. */
+const MOON_CRATERS = [[-0.34, -0.24, 0.2], [0.36, 0.3, 0.15], [0.2, -0.5, 0.09], [-0.22, 0.5, 0.11], [0.62, -0.12, 0.07]]
+
+export function drawMoon(painter: Painter, x: number, y: number, radius: number): void {
+  painter.drawGlow(x, y, radius * 3, { color: '#818CF8', opacity: 0.55 })
+  painter.drawGroup({ x, y, scale: radius }, () => painter.drawCached('full-moon', () => {
+    painter.drawCircle(0, 0, 1, { color: MOON_GRADIENT })
+    MOON_CRATERS.forEach(([craterX, craterY, craterRadius]) => painter.drawCircle(craterX, craterY, craterRadius, '#818CF847'))
+  }))
 }
