@@ -1,5 +1,6 @@
 import type { BrowserStorage } from './browser-storage'
 import type { ClockDriver } from './clock-driver'
+import type { CameraInputStore } from './image-camera/camera-input'
 import type { AppStores } from '@/stores/app-stores'
 import type { StandInServices } from '@dev/stand-ins/stand-in-services'
 import type { ImperativeRouter } from 'expo-router'
@@ -10,6 +11,7 @@ export interface PreviewHandle {
   stores: AppStores
   storage: BrowserStorage
   clockDriver: ClockDriver
+  cameraInput: CameraInputStore
   router: ImperativeRouter
 }
 

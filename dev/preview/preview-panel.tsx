@@ -6,18 +6,21 @@ import { CameraSection } from '@dev/control-panel/camera-section'
 import { ControlPanel } from '@dev/control-panel/control-panel'
 import { PanelChoice } from '@dev/control-panel/panel-controls'
 
+import { CameraInputSection } from './image-camera/camera-input-section'
+
 import type { PreviewHandle } from './preview-handle'
 import type { ReactNode } from 'react'
 
-export function PreviewPanel({ services, storage, clockDriver }: Omit<PreviewHandle, 'stores' | 'router'>): ReactNode {
+export function PreviewPanel({ services, storage, clockDriver, cameraInput }: Omit<PreviewHandle, 'stores' | 'router'>): ReactNode {
   const stores = useStores()
 
   useEffect(() => {
-    window.skipline = { services, stores, storage, clockDriver, router }
-  }, [services, stores, storage, clockDriver])
+    window.skipline = { services, stores, storage, clockDriver, cameraInput, router }
+  }, [services, stores, storage, clockDriver, cameraInput])
 
   return (
     <ControlPanel>
+      <CameraInputSection inputStore={cameraInput} />
       <CameraSection camera={services.poseCamera} />
       <PanelChoice title="Clock" options={{ 'Stopped': 0, '1×': 1, '4×': 4, '16×': 16 }} getValue={clockDriver.getRate} setValue={clockDriver.setRate} />
       <PanelChoice title="Connectivity" options={{ Online: true, Offline: false }} getValue={services.networkStatus.isOnline} setValue={services.networkStatus.setOnline} />
