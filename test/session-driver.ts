@@ -26,7 +26,7 @@ export const EMPTY_POSE: PoseFrame = { timestampMs: 0, aspectRatio: 9 / 16, pres
 /** A ticking session whose camera shows the poses last passed to `setPoses`: at first, well-framed players. */
 export function createSessionDriver(config: WorkoutConfig, source: JumpSource = 'frontCam') {
   const clock = createManualClock(Date.UTC(2027, 0, 11, 9))
-  const session = createWorkoutSession({ id: WORKOUT_CONTEXT.id, config, source, clock })
+  const session = createWorkoutSession({ id: WORKOUT_CONTEXT.id, config, planId: null, source, clock })
   let poses = config.mode === 'localVersus' ? [createPose(), createPose()] : [createPose()]
   session.startTicking()
   clock.startInterval(() => {

@@ -5,6 +5,7 @@ import { useStores } from '@/hooks/use-app-context'
 import { CameraSection } from '@dev/control-panel/camera-section'
 import { ControlPanel } from '@dev/control-panel/control-panel'
 import { PanelChoice } from '@dev/control-panel/panel-controls'
+import { PhoneSection } from '@dev/control-panel/phone-section'
 
 import { CameraInputSection } from './image-camera/camera-input-section'
 
@@ -24,6 +25,7 @@ export function PreviewPanel({ services, storage, clockDriver, cameraInput }: Om
       <CameraSection camera={services.poseCamera} />
       <PanelChoice title="Clock" options={{ 'Stopped': 0, '1×': 1, '4×': 4, '16×': 16 }} getValue={clockDriver.getRate} setValue={clockDriver.setRate} />
       <PanelChoice title="Connectivity" options={{ Online: true, Offline: false }} getValue={services.networkStatus.isOnline} setValue={services.networkStatus.setOnline} />
+      <PhoneSection services={services} />
     </ControlPanel>
   )
 }

@@ -1,4 +1,7 @@
 import { registerApp } from '@/register-app'
+import { systemClock } from '@/services/clock/system-clock'
+import { createNativeSoundPlayer } from '@/services/sound/native-sound-player'
+import { nativeSpeech } from '@/services/speech/native-speech'
 import { createStandInServices } from '@dev/stand-ins/stand-in-services'
 
 import { startClockDriver } from './clock-driver'
@@ -9,6 +12,11 @@ import type { BrowserStorage } from './browser-storage'
 
 export function registerPreview(storage: BrowserStorage): void {
   const services = createStandInServices({ storage, wallTimeMs: Date.now() })
+  // expo-audio and expo-speech also run in a browser. An automated one stays silent.
+  if (!navigator.webdriver) {
+    services.soundPlayer.connectOutput(createNativeSoundPlayer(systemClock))
+    services.speech.connectOutput(nativeSpeech)
+  }
   const clockDriver = startClockDriver(services.clock)
   const cameraInput = createCameraInputStore()
   services.poseCamera.View = createSwitchableCameraView(services, clockDriver, cameraInput)

@@ -1,7 +1,9 @@
 import { createManualClock } from '@test/manual-clock'
 
 import { createStandInCamera } from './camera/stand-in-camera'
+import { createStandInSoundPlayer, createStandInSpeech } from './stand-in-audio'
 import { createStandInNetworkStatus } from './stand-in-network-status'
+import { createStandInAppActivity, createStandInKeepAwake, createStandInPhoneMotion } from './stand-in-phone'
 import { createStandInSystemSettings } from './stand-in-system-settings'
 
 import type { AppServices } from '@/services/app-services'
@@ -19,10 +21,15 @@ export type StandInServices = ReturnType<typeof createStandInServices>
 export function createStandInServices({ storage, wallTimeMs }: StandInOptions) {
   const clock = createManualClock(wallTimeMs)
   return {
+    appActivity: createStandInAppActivity(),
     clock,
     createId: (): string => crypto.randomUUID(),
+    keepAwake: createStandInKeepAwake(),
     networkStatus: createStandInNetworkStatus(),
     poseCamera: createStandInCamera(clock),
+    phoneMotion: createStandInPhoneMotion(clock),
+    soundPlayer: createStandInSoundPlayer(),
+    speech: createStandInSpeech(),
     storage,
     systemSettings: createStandInSystemSettings(),
   } satisfies AppServices

@@ -1,16 +1,26 @@
+import type { AppActivity } from './app-activity/app-activity'
 import type { Clock } from './clock/clock'
+import type { KeepAwake } from './keep-awake/keep-awake'
 import type { NetworkStatus } from './network-status/network-status'
+import type { PhoneMotion } from './phone-motion/phone-motion'
 import type { PoseCamera } from './pose-camera/pose-camera'
+import type { SoundPlayer } from './sound/sound-player'
+import type { Speech } from './speech/speech'
 import type { KeyValueStorage } from './storage/key-value-storage'
 import type { SystemSettings } from './system-settings/system-settings'
 
 /** Everything the app takes from the device. An entry point passes the implementations. */
 export interface AppServices {
+  appActivity: AppActivity
   clock: Clock
   /** Returns a random UUID. */
   createId: () => string
+  keepAwake: KeepAwake
   networkStatus: NetworkStatus
   poseCamera: PoseCamera
+  phoneMotion: PhoneMotion
+  soundPlayer: SoundPlayer
+  speech: Speech
   storage: KeyValueStorage
   systemSettings: SystemSettings
 }

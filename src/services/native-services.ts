@@ -2,18 +2,28 @@ import { randomUUID } from 'expo-crypto'
 import { openSettings } from 'expo-linking'
 import { createMMKV } from 'react-native-mmkv'
 
+import { nativeAppActivity } from './app-activity/native-app-activity'
 import { systemClock } from './clock/system-clock'
+import { nativeKeepAwake } from './keep-awake/native-keep-awake'
 import { createNativeNetworkStatus } from './network-status/native-network-status'
+import { nativePhoneMotion } from './phone-motion/native-phone-motion'
 import { createNativePoseCamera } from './pose-camera/native-pose-camera'
+import { createNativeSoundPlayer } from './sound/native-sound-player'
+import { nativeSpeech } from './speech/native-speech'
 
 import type { AppServices } from './app-services'
 
 export function createNativeServices(): AppServices {
   return {
+    appActivity: nativeAppActivity,
     clock: systemClock,
     createId: randomUUID,
+    keepAwake: nativeKeepAwake,
     networkStatus: createNativeNetworkStatus(),
     poseCamera: createNativePoseCamera(systemClock),
+    phoneMotion: nativePhoneMotion,
+    soundPlayer: createNativeSoundPlayer(systemClock),
+    speech: nativeSpeech,
     storage: createMMKV({ id: 'skipline' }),
     systemSettings: { openAppSettings: openSettings },
   }

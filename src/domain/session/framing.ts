@@ -5,7 +5,7 @@ import type { Landmark, PoseFrame } from '@/counting/pose-frame'
 export type FramingIssue = 'noPerson' | 'tooClose' | 'phoneTilted' | 'feetHidden' | 'headHidden' | 'tooFar' | 'offCentre'
 
 /** Nose to ankles, as a fraction of frame height. The tracker loses people who are much smaller. */
-const MIN_BODY_HEIGHT = 0.36
+const MIN_BODY_HEIGHT = 0.34
 const MIN_HEADROOM = 0.03
 const MIN_SIDE_MARGIN = 0.1
 const MIN_ANKLE_VISIBILITY = 0.3

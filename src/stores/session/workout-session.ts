@@ -2,14 +2,13 @@ import { formatISO } from 'date-fns'
 import { shallow } from 'zustand/shallow'
 import { createStore } from 'zustand/vanilla'
 
-import { updateFrameRate } from '@/domain/session/frame-rate'
+import { createFrameRateMonitor, stepFrameRateMonitor } from '@/counting/frame-rate-monitor'
 import { assessFraming } from '@/domain/session/framing'
 import { isPhoneTilted, updatePhonePosture } from '@/domain/session/phone-posture'
 import { applySessionEvent, recordJump } from '@/domain/session/session-events'
 import { createRecording, createSessionSnapshot } from '@/domain/session/session-snapshot'
 import { createSessionState, getClockMs } from '@/domain/session/session-state'
 
-import type { FrameRateWindow } from '@/domain/session/frame-rate'
 import type { PhoneMotionSample, PhonePosture } from '@/domain/session/phone-posture'
 import type { SessionEvent } from '@/domain/session/session-events'
 import type { SessionSnapshot } from '@/domain/session/session-snapshot'
@@ -34,6 +33,8 @@ export interface WorkoutSession extends Pick<StoreApi<WorkoutSessionState>, 'get
   /** Becomes the id of the saved workout. */
   id: string
   config: WorkoutConfig
+  /** The plan that was active when the session began. */
+  planId: string | null
   startTicking: () => CancelTimer
   pause: (reason: PauseReason) => void
   resume: () => void
@@ -55,23 +56,24 @@ export interface WorkoutSession extends Pick<StoreApi<WorkoutSessionState>, 'get
 interface WorkoutSessionOptions {
   id: string
   config: WorkoutConfig
+  planId: string | null
   source: JumpSource
   clock: Clock
 }
 
-export function createWorkoutSession({ id, config, source, clock }: WorkoutSessionOptions): WorkoutSession {
+export function createWorkoutSession({ id, config, planId, source, clock }: WorkoutSessionOptions): WorkoutSession {
   const getNowMs = (): number => Math.round(clock.getMonotonicMs())
   const state = createSessionState(config, source, getNowMs())
   const jumpListeners = new Set<(jump: GameJump) => void>()
   const { setState, ...store } = createStore<WorkoutSessionState>(() => ({ ...createSessionSnapshot(state), isFrameRateLow: false }))
   let startedAt: string | null = null
   let posture: PhonePosture | null = null
-  let frameRate: FrameRateWindow | null = null
+  let frameRateMonitor = createFrameRateMonitor()
 
   function publishState(): void {
     if (state.startMs !== null)
       startedAt ??= formatISO(clock.getWallTimeMs() - (state.nowMs - state.startMs))
-    const nextState = { ...createSessionSnapshot(state), isFrameRateLow: frameRate?.isLow ?? false }
+    const nextState = { ...createSessionSnapshot(state), isFrameRateLow: frameRateMonitor.isLow }
     if (!shallow(nextState, store.getState()))
       setState(nextState, true)
   }
@@ -92,6 +94,7 @@ export function createWorkoutSession({ id, config, source, clock }: WorkoutSessi
     ...store,
     id,
     config,
+    planId,
     addJump,
     startTicking: () => clock.startInterval(() => dispatch({ type: 'tick' }), TICK_INTERVAL_MS),
     pause: reason => dispatch({ type: 'pause', reason }),
@@ -100,11 +103,11 @@ export function createWorkoutSession({ id, config, source, clock }: WorkoutSessi
     setForeground: isForeground => dispatch({ type: 'foreground', isForeground }),
     switchSource(nextSource) {
       posture = null
-      frameRate = null
+      frameRateMonitor = createFrameRateMonitor()
       dispatch({ type: 'switchSource', source: nextSource })
     },
     handleCameraSample({ timestampMs, players }) {
-      frameRate = updateFrameRate(frameRate, timestampMs)
+      stepFrameRateMonitor(frameRateMonitor, timestampMs)
       dispatch({ type: 'framing', issue: assessFraming(players.map(player => player.pose), posture !== null && isPhoneTilted(posture)) })
       players.forEach((player, playerIndex) => player.jumps.forEach(jump => addJump(jump.t, playerIndex as PlayerIndex)))
     },

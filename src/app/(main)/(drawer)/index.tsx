@@ -1,14 +1,23 @@
+import { FreeJumpCard } from '@/components/home/free-jump-card'
 import { HomeTileGrid } from '@/components/home/home-tile'
+import { IntervalTile } from '@/components/home/interval-tile'
 import { TodayCard } from '@/components/home/today-card'
 import { Screen } from '@/components/ui/screen'
+import { useDraftRecovery } from '@/hooks/workout/use-draft-recovery'
+import { useStartWorkout } from '@/hooks/workout/use-start-workout'
 
 import type { ReactNode } from 'react'
 
 export default function HomeScreen(): ReactNode {
+  const startWorkout = useStartWorkout()
+  useDraftRecovery()
+
   return (
     <Screen title="Skipline" leading="menu">
       <TodayCard />
+      <FreeJumpCard onStart={() => void startWorkout({ mode: 'free' })} />
       <HomeTileGrid>
+        <IntervalTile />
       </HomeTileGrid>
     </Screen>
   )

@@ -1,0 +1,27 @@
+import { StateView } from '@/components/ui/state-view'
+import { useServices } from '@/hooks/use-app-context'
+
+import type { ButtonProps } from '@/components/ui/button'
+import type { IconName } from '@/components/ui/icon'
+import type { SourcePermission } from '@/hooks/workout/use-source-access'
+import type { ReactNode } from 'react'
+
+const EXPLANATIONS: Record<SourcePermission, { icon: IconName, title: string, message: string }> = {
+  camera: {
+    icon: 'camera-off-outline',
+    title: 'Camera access is off',
+    message: 'Skipline counts your jumps by watching you move. The video never leaves your phone. Allow the camera in Settings to carry on.',
+  },
+}
+
+export function PermissionDeniedView({ permission, secondaryAction }: { permission: SourcePermission, secondaryAction: ButtonProps }): ReactNode {
+  const { systemSettings } = useServices()
+  return (
+    <StateView
+      pose="resting"
+      {...EXPLANATIONS[permission]}
+      action={{ label: 'Open Settings', onPress: () => void systemSettings.openAppSettings() }}
+      secondaryAction={secondaryAction}
+    />
+  )
+}

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { Banner } from '@/components/ui/banner'
+import { isCameraSource } from '@/domain/session/workout-config'
+
+import { CountdownDisc } from './countdown-disc'
+import { FramingGuide } from './framing-guide'
+import { PromptCard } from './prompt-card'
+import { getFramingPrompt, getInterruptionPrompt } from './session-prompts'
+
+import type { SessionCamera } from '@/hooks/workout/use-session-camera'
+import type { WorkoutSession } from '@/stores/session/workout-session'
+import type { PropsWithChildren, ReactNode } from 'react'
+
+const styles = StyleSheet.create({
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  notice: { position: 'absolute', bottom: 0, width: '100%', maxWidth: 420 },
+})
+
+/**
+ * Fills the free space of a column with what the user needs to know now: the framing guide, the countdown,
+ * or why nothing counts. Otherwise it shows `children`, and warns of a low frame rate.
+ */
+export function SessionPrompt({ session, camera, children }: PropsWithChildren<{ session: WorkoutSession, camera: SessionCamera }>): ReactNode {
+  const state = useStore(session)
+
+  function renderContent(): ReactNode {
+    if (state.status === 'framing')
+      return <FramingGuide prompt={getFramingPrompt(state, session.config, camera.isStarting)} hasViewfinder={isCameraSource(state.source)} />
+    if (state.countdownSec !== null)
+      return <CountdownDisc countdownSec={state.countdownSec} />
+    const prompt = getInterruptionPrompt(state, session.config)
+    if (prompt !== null)
+      return <PromptCard {...prompt} />
+    return children ?? (state.isFrameRateLow && (
+      <View style={styles.notice}>
+        <Banner icon="speedometer-slow" message="The camera is running slowly, so fast jumps may be missed. More light can help." />
+      </View>
+    ))
+  }
+
+  return <View style={styles.area}>{renderContent()}</View>
+}

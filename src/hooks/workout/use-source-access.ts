@@ -1,0 +1,34 @@
+import { useServices } from '@/hooks/use-app-context'
+
+import type { PermissionStatus } from '@/services/permission-status'
+import type { JumpSource } from '@contracts/workout'
+
+export type SourcePermission = 'camera'
+
+/** What it takes to count with one source. */
+export interface SourceAccess {
+  source: JumpSource
+  /** Shown on the greyed-out row of a source that cannot be chosen now. */
+  unavailableReason: string | null
+  /** `null` when the phone needs none. */
+  permission: {
+    name: SourcePermission
+    getStatus: () => Promise<PermissionStatus>
+    request: () => Promise<PermissionStatus>
+  } | null
+}
+
+/** One entry per row of the Source picker. */
+export function useSourceAccessList(): SourceAccess[] {
+  const { poseCamera } = useServices()
+  const cameraPermission = { name: 'camera', getStatus: poseCamera.getPermissionStatus, request: poseCamera.requestPermission } as const
+  return [
+    { source: 'frontCam', unavailableReason: null, permission: cameraPermission },
+    { source: 'rearCam', unavailableReason: null, permission: cameraPermission },
+  ]
+}
+
+/** Whether a workout can start with `access` without asking the user anything. */
+export async function isSourceReady(access: SourceAccess): Promise<boolean> {
+  return access.unavailableReason === null && (access.permission === null || await access.permission.getStatus() === 'granted')
+}

@@ -1,0 +1,37 @@
+import type { DraftStore, WorkoutDraft } from './draft-store'
+import type { WorkoutSession } from './workout-session'
+import type { PlayerIndex } from '@/domain/session/session-state'
+import type { Clock } from '@/services/clock/clock'
+
+const CHECKPOINT_INTERVAL_MS = 2000
+
+export function createDraft(session: WorkoutSession, playerIndex: PlayerIndex = 0): WorkoutDraft {
+  return {
+    id: session.id,
+    planId: session.planId,
+    recording: session.getRecording(playerIndex),
+    stage: session.getState().status === 'finished' ? 'finished' : 'running',
+  }
+}
+
+/** Keeps the session's draft current from the start of its clock. Returns the function that stops doing so. */
+export function startCheckpoints(session: WorkoutSession, drafts: DraftStore, clock: Clock): () => void {
+  const writeCheckpoint = (): void => drafts.put(createDraft(session))
+
+  const cancelInterval = clock.startInterval(() => {
+    if (session.getState().status === 'running')
+      writeCheckpoint()
+  }, CHECKPOINT_INTERVAL_MS)
+
+  const unsubscribe = session.subscribe((state, previousState) => {
+    const hasLateJump = state.status !== 'running' && state.jumpCount !== previousState.jumpCount
+    const isRecorded = state.hasStarted || state.status === 'finished'
+    if (isRecorded && (state.status !== previousState.status || hasLateJump))
+      writeCheckpoint()
+  })
+
+  return () => {
+    cancelInterval()
+    unsubscribe()
+  }
+}
