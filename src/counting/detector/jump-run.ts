@@ -1,0 +1,109 @@
+import { showsFlight } from './lift-rules'
+
+import type { Lift } from './lift-measurement'
+import type { DetectedJump } from '@/counting/jump-event'
+
+export type Hop = Pick<Lift, 'timestampMs' | 'trunkRise' | 'acceleration'>
+
+/** The recent jumps, and the hops that wait for a rhythm to confirm them. */
+export interface JumpRunState {
+  lastJumpMs: number
+  /** Whether the jumps up to `lastJumpMs` formed a rhythmic run. */
+  isRhythmic: boolean
+  // Moving averages over the recent jumps.
+  periodMs: number
+  trunkRise: number
+  acceleration: number
+  pendingHops: Hop[]
+}
+
+/** 375 a minute. A second apex within this time belongs to the same jump. */
+const MIN_JUMP_INTERVAL_MS = 160
+const MAX_JUMP_INTERVAL_MS = 1100
+/** Largest ratio between two successive intervals at the start of a run. */
+const MAX_INTERVAL_RATIO = 1.6
+const RUN_START_HOP_COUNT = 3
+const RUN_START_HOP_COUNT_FEET_HIDDEN = 4
+/** A hop with less than this fraction of the run's acceleration may be the settle after the last jump. */
+const WEAK_HOP_FRACTION = 0.4
+/** A weak hop fills a beat when it is at least this fraction of the period from the jumps on both sides. */
+const BEAT_FRACTION = 0.7
+const AVERAGE_WEIGHT = 0.5
+
+export function createJumpRun(): JumpRunState {
+  'worklet'
+  return { lastJumpMs: -Infinity, isRhythmic: false, periodMs: MAX_JUMP_INTERVAL_MS / 2, trunkRise: 0, acceleration: 0, pendingHops: [] }
+}
+
+function followsLastJump(run: JumpRunState, timestampMs: number): boolean {
+  'worklet'
+  return timestampMs - run.lastJumpMs <= MAX_JUMP_INTERVAL_MS
+}
+
+export function isRunActive(run: JumpRunState, timestampMs: number): boolean {
+  'worklet'
+  return run.isRhythmic && followsLastJump(run, timestampMs)
+}
+
+/** Counts `hops` in order, skipping any that is the same jump as one already counted. */
+function countHops(run: JumpRunState, hops: Hop[]): DetectedJump[] {
+  'worklet'
+  const jumps: DetectedJump[] = []
+  for (const hop of hops) {
+    const intervalMs = hop.timestampMs - run.lastJumpMs
+    if (intervalMs < MIN_JUMP_INTERVAL_MS)
+      continue
+    const isConsecutive = followsLastJump(run, hop.timestampMs)
+    const weight = isConsecutive ? AVERAGE_WEIGHT : 1
+    run.periodMs += isConsecutive ? weight * (intervalMs - run.periodMs) : 0
+    run.trunkRise += weight * (hop.trunkRise - run.trunkRise)
+    run.acceleration += weight * (hop.acceleration - run.acceleration)
+    run.lastJumpMs = hop.timestampMs
+    jumps.push({ t: hop.timestampMs, confidence: Math.min(1, 0.5 + Math.max(0, hop.acceleration) / 2) })
+  }
+  return jumps
+}
+
+/** Counts `hops` as part of a rhythmic run. */
+export function countRunHops(run: JumpRunState, hops: Hop[]): DetectedJump[] {
+  'worklet'
+  run.isRhythmic = true
+  run.pendingHops = []
+  return countHops(run, hops)
+}
+
+function fillsBeat(run: JumpRunState, weakHop: Hop, nextHop: Hop): boolean {
+  'worklet'
+  return Math.min(weakHop.timestampMs - run.lastJumpMs, nextHop.timestampMs - weakHop.timestampMs) > BEAT_FRACTION * run.periodMs
+}
+
+/** Appends `hop` to `hops` and drops the earlier ones that are out of rhythm with it. */
+function extendRhythm(hops: Hop[], hop: Hop): Hop[] {
+  'worklet'
+  const previous = hops[hops.length - 1]
+  if (hops.length === 0 || hop.timestampMs - previous.timestampMs > MAX_JUMP_INTERVAL_MS)
+    return [hop]
+  const intervalMs = hop.timestampMs - previous.timestampMs
+  if (intervalMs < MIN_JUMP_INTERVAL_MS)
+    return hop.trunkRise > previous.trunkRise ? [...hops.slice(0, -1), hop] : hops
+  const previousIntervalMs = hops.length > 1 ? previous.timestampMs - hops[hops.length - 2].timestampMs : intervalMs
+  const isInRhythm = Math.max(intervalMs / previousIntervalMs, previousIntervalMs / intervalMs) <= MAX_INTERVAL_RATIO
+  return isInRhythm ? [...hops, hop] : [previous, hop]
+}
+
+/** Returns the jumps that `hop` confirms: itself, earlier pending hops, or none yet. */
+export function addHop(run: JumpRunState, hop: Hop, evidence: { isSingleJump: boolean, areFeetVisible: boolean }): DetectedJump[] {
+  'worklet'
+  if (hop.timestampMs - run.lastJumpMs < MIN_JUMP_INTERVAL_MS)
+    return []
+  run.isRhythmic = isRunActive(run, hop.timestampMs)
+  const isWeak = followsLastJump(run, hop.timestampMs) && hop.acceleration < WEAK_HOP_FRACTION * run.acceleration
+  if (run.isRhythmic && !isWeak)
+    return countRunHops(run, [...run.pendingHops.filter(weakHop => fillsBeat(run, weakHop, hop)), hop])
+
+  run.pendingHops = extendRhythm(run.pendingHops, hop)
+  if (run.pendingHops.length >= (evidence.areFeetVisible ? RUN_START_HOP_COUNT : RUN_START_HOP_COUNT_FEET_HIDDEN))
+    return countRunHops(run, run.pendingHops)
+  // Jumps are reported in time order, so a low hop that led into this jump is counted now or never.
+  return evidence.isSingleJump && !isWeak ? countHops(run, run.pendingHops.filter(pending => pending === hop || showsFlight(pending))) : []
+}
