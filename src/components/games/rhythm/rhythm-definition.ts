@@ -1,0 +1,42 @@
+import { defineGame } from '@/components/games/game-definition'
+import { PORTRAIT_WORLD } from '@/components/games/scene/viewport'
+import { createRhythmSimulation } from '@/games/rhythm/rhythm-simulation'
+import { RHYTHM_TRACKS } from '@/games/rhythm/rhythm-tracks'
+
+import { drawRhythmScene } from './rhythm-scene'
+
+import type { GameOutcome } from '@/components/games/game-definition'
+import type { RhythmState } from '@/games/rhythm/rhythm-simulation'
+
+const RATINGS = [
+  { minHitFraction: 1, title: 'Every note!', isVictory: true },
+  { minHitFraction: 0.85, title: 'Showstopper!', isVictory: true },
+  { minHitFraction: 0.6, title: 'In the groove!', isVictory: true },
+  { minHitFraction: 0, title: 'Keep practising', isVictory: false },
+]
+
+const VARIANTS = Object.values(RHYTHM_TRACKS).map(track => (
+  { id: track.id, name: track.name, detail: `${track.beatsPerMinute} BPM`, simulation: createRhythmSimulation(track) }
+))
+
+function getOutcome({ hitCount, notes, bestCombo }: RhythmState): GameOutcome {
+  const { title, isVictory } = RATINGS.find(rating => hitCount / notes.length >= rating.minHitFraction)!
+  return { title, isVictory, facts: [{ label: 'Notes hit', value: `${hitCount}/${notes.length}` }, { label: 'Best combo', value: String(bestCombo) }] }
+}
+
+export const rhythmDefinition = defineGame<RhythmState>({
+  id: 'rhythm',
+  world: PORTRAIT_WORLD,
+  simulation: VARIANTS[0].simulation,
+  variants: VARIANTS,
+  instructions: [
+    { icon: 'metronome', text: 'Jump with the fox in the count-in, so the game learns your timing.' },
+    { icon: 'music-note', text: 'Land as each note reaches the ring, and hold still in the gaps.' },
+    { icon: 'star-four-points', text: 'Combos multiply your score. Star notes pay triple.' },
+  ],
+  // An ordinary hit is silent: its report arrives after the beat, so its sound would pull the player off it.
+  sounds: { star: 'coin', multiplier: 'powerUp', comboLost: 'hurt' },
+  drawScene: drawRhythmScene,
+  getHud: state => ({ status: RHYTHM_TRACKS[state.trackId].name }),
+  getOutcome,
+})

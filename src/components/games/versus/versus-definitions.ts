@@ -1,0 +1,50 @@
+import { defineGame } from '@/components/games/game-definition'
+import { LANDSCAPE_WORLD } from '@/components/games/scene/viewport'
+import { aircraftDuelSimulation, getHealthPercent, STREAK_PER_SHIELD } from '@/games/versus/aircraft-duel-simulation'
+import { balloonPartySimulation } from '@/games/versus/balloon-party-simulation'
+
+import { drawAircraftDuelScene } from './aircraft-duel-scene'
+import { drawBalloonPartyScene } from './balloon-party-scene'
+
+import type { GameOutcome } from '@/components/games/game-definition'
+import type { AircraftDuelState } from '@/games/versus/aircraft-duel-simulation'
+import type { BalloonPartyState } from '@/games/versus/balloon-party-simulation'
+import type { VersusState } from '@/games/versus/versus-match'
+
+const MATCH_SOUNDS = { tieBreak: 'warning', win: 'milestone' } as const
+const WINNER_TITLES = { left: 'Left player wins!', right: 'Right player wins!' }
+
+/** `facts` are the figures that decided the match: the left player's, then the right player's. */
+function createOutcome({ winner }: VersusState, label: string, values: string[]): GameOutcome {
+  return { title: winner ? WINNER_TITLES[winner] : 'It’s a draw', isVictory: winner !== null, facts: values.map(value => ({ label, value })) }
+}
+
+export const aircraftDuelDefinition = defineGame<AircraftDuelState>({
+  id: 'aircraftDuel',
+  world: LANDSCAPE_WORLD,
+  simulation: aircraftDuelSimulation,
+  instructions: [
+    { icon: 'airplane', text: 'Each jump fires a shot at your rival.' },
+    { icon: 'shield', text: `${STREAK_PER_SHIELD} jumps in a row raise a shield.` },
+    { icon: 'parachute', text: 'Jump more while a crate falls to win its rocket.' },
+  ],
+  sounds: { ...MATCH_SOUNDS, bullet: 'shoot', rocket: 'shockWave', hit: 'hit', block: 'pop', shield: 'powerUp', explosion: 'explosion', crate: 'shatter' },
+  drawScene: drawAircraftDuelScene,
+  getHud: ({ aircraft }) => ({ status: `Left ${getHealthPercent(aircraft[0])}%, right ${getHealthPercent(aircraft[1])}%` }),
+  getOutcome: state => createOutcome(state, 'Health', state.aircraft.map(aircraft => `${getHealthPercent(aircraft)}%`)),
+})
+
+export const balloonPartyDefinition = defineGame<BalloonPartyState>({
+  id: 'balloonParty',
+  world: LANDSCAPE_WORLD,
+  simulation: balloonPartySimulation,
+  instructions: [
+    { icon: 'balloon', text: 'Each jump pumps your balloon until it pops.' },
+    { icon: 'star-four-points', text: 'Gold pays triple, but flies off if you’re slow.' },
+    { icon: 'timer-outline', text: 'You have a minute. The last 10 seconds count double.' },
+  ],
+  sounds: { ...MATCH_SOUNDS, pump: 'hop', pop: 'pop', goldenPop: 'coin', escape: 'hurt', frenzy: 'powerUp' },
+  drawScene: drawBalloonPartyScene,
+  getHud: ({ scores }) => ({ status: `Left ${scores[0]}, right ${scores[1]}` }),
+  getOutcome: state => createOutcome(state, 'Points', state.scores.map(String)),
+})
