@@ -1,5 +1,5 @@
 import { createCameraDetector, stepCameraDetector } from './camera-detector'
-import { createPoseTracker, stepPoseTracker } from './pose-tracker'
+import { confirmPlayer, createPoseTracker, stepPoseTracker } from './pose-tracker'
 
 import type { DetectedJump } from './jump-event'
 import type { Crop } from './pose-crop'
@@ -68,6 +68,8 @@ export function stepPosePipeline(pipeline: PosePipeline, outputs: PoseModelOutpu
       jumps.push(...stepCameraDetector(player.detector, pose))
       player.latestPose = pose
     }
+    if (jumps.length > 0)
+      confirmPlayer(player.tracker)
     return { pose: { ...player.latestPose, timestampMs }, jumps }
   })
 }

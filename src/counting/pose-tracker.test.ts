@@ -85,6 +85,37 @@ describe('acquisition', () => {
   })
 })
 
+describe('an onlooker at the side', () => {
+  function createScene() {
+    const sidePerson = createSyntheticJumper({ aspectRatio: LANDSCAPE, centreX: 0.2 })
+    const centerPerson = createSyntheticJumper({ aspectRatio: LANDSCAPE })
+    centerPerson.setInView(false)
+    const rig = createCameraRig({ people: [centerPerson, sidePerson] })
+    rig.captureFor(2000)
+    return { sidePerson, centerPerson, rig }
+  }
+
+  it('is dropped for a player who steps into the centre', () => {
+    const { centerPerson, rig } = createScene()
+
+    centerPerson.setInView(true)
+    rig.captureFor(3000)
+
+    expect(getNoseX(rig.getPose())).toBeCloseTo(0.5, 1)
+  })
+
+  it('is kept as the player once they have jumped', () => {
+    const { sidePerson, centerPerson, rig } = createScene()
+    sidePerson.jump(4)
+    rig.captureFor(3000)
+
+    centerPerson.setInView(true)
+    rig.captureFor(3000)
+
+    expect(getNoseX(rig.getPose())).toBeCloseTo(0.2, 1)
+  })
+})
+
 describe('tracking', () => {
   it('keeps the crop still while the person jumps', () => {
     const jumper = createSyntheticJumper()

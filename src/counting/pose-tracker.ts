@@ -1,11 +1,13 @@
+import { createCenterProbe, recordCenterProbe, takeCenterProbeRoi } from './center-probe'
 import { createContinuityFilter, filterPose } from './continuity-filter'
 import { computeCrop } from './pose-crop'
 import { decodePose } from './pose-decoder'
 import { MIN_POSE_PRESENCE } from './pose-frame'
 import { computeRoiOffset, computeSideRatio, followRoi, smoothRoi } from './roi-follower'
 import { listSearchRois } from './roi-search'
-import { createTrackingAnchor, matchesAnchor, takeProbeRoi, updateAnchor } from './tracking-anchor'
+import { createTrackingAnchor, matchesAnchor, takeAnchorProbeRoi, updateAnchor } from './tracking-anchor'
 
+import type { CenterProbe } from './center-probe'
 import type { ContinuityFilter } from './continuity-filter'
 import type { Crop, Lane, Roi } from './pose-crop'
 import type { PoseEstimate, PoseModelOutput } from './pose-decoder'
@@ -28,8 +30,8 @@ interface Track {
   heldRoi: Roi
   lastSeenMs: number
   lastUprightMs: number
-  /** Whether the next crop is of the anchor instead of `heldRoi`. */
-  isProbing: boolean
+  /** Set when the next crop looks for another person instead of showing `heldRoi`. */
+  probe: 'anchor' | 'center' | null
   continuity: ContinuityFilter
 }
 
@@ -42,6 +44,7 @@ export interface PoseTracker {
   searchFrameCount: number
   phase: { kind: 'searching' } | Acquisition | Track
   anchor: TrackingAnchor
+  centerProbe: CenterProbe
   /** The window that the model must see in the next frame. */
   crop: Crop
 }
@@ -70,8 +73,20 @@ export function createPoseTracker(aspectRatio: number, lane: Lane): PoseTracker 
     searchFrameCount: 0,
     phase: { kind: 'searching' },
     anchor: createTrackingAnchor(),
+    centerProbe: createCenterProbe(searchRois[0]),
     crop: computeCrop(searchRois[0], aspectRatio, lane),
   }
+}
+
+/** Call when the tracked person has jumped: they are the player, wherever they stand. */
+export function confirmPlayer(tracker: PoseTracker): void {
+  'worklet'
+  tracker.centerProbe.isEnabled = false
+}
+
+function createAcquisition(): Acquisition {
+  'worklet'
+  return { kind: 'acquiring', frameCount: 0, confidentFrameCount: 0, poses: [] }
 }
 
 function setNextRoi(tracker: PoseTracker, roi: Roi): void {
@@ -98,6 +113,7 @@ function restartSearch(tracker: PoseTracker): void {
   tracker.searchIndex = 0
   tracker.searchFrameCount = 0
   tracker.anchor.dwell = null
+  tracker.centerProbe = createCenterProbe(tracker.searchRois[0])
   setNextRoi(tracker, tracker.searchRois[0])
 }
 
@@ -110,7 +126,7 @@ function startTrack(tracker: PoseTracker, roi: Roi, timestampMs: number): void {
     heldRoi: tracker.crop.roi,
     lastSeenMs: timestampMs,
     lastUprightMs: timestampMs,
-    isProbing: false,
+    probe: null,
     continuity: createContinuityFilter(roi, timestampMs),
   }
 }
@@ -155,16 +171,34 @@ function stepAcquisition(tracker: PoseTracker, acquisition: Acquisition, estimat
   return []
 }
 
+function isProbeMatch(tracker: PoseTracker, track: Track, estimate: PoseEstimate): boolean {
+  'worklet'
+  if (track.probe === 'center')
+    return recordCenterProbe(tracker.centerProbe, estimate, track.personRoi)
+  const isOtherPerson = computeRoiOffset(estimate.roi, track.personRoi) > MAX_USABLE_OFFSET
+  return isConfident(estimate) && isOtherPerson && matchesAnchor(tracker.anchor, estimate.roi)
+}
+
 function stepProbe(tracker: PoseTracker, track: Track, estimate: PoseEstimate, pose: PoseFrame): PoseFrame[] {
   'worklet'
-  const isOtherPerson = computeRoiOffset(estimate.roi, track.personRoi) > MAX_USABLE_OFFSET
-  if (pose.landmarks !== null && isConfident(estimate) && isOtherPerson && matchesAnchor(tracker.anchor, estimate.roi)) {
-    startTrack(tracker, estimate.roi, pose.timestampMs)
-    return [pose]
+  if (isProbeMatch(tracker, track, estimate)) {
+    // The anchor marks the previous person, and must not draw the tracker back to them.
+    if (track.probe === 'center')
+      tracker.anchor = createTrackingAnchor()
+    return stepAcquisition(tracker, createAcquisition(), estimate, pose)
   }
-  track.isProbing = false
+  track.probe = null
   setNextRoi(tracker, track.heldRoi)
   return []
+}
+
+function planTrackCrop(tracker: PoseTracker, track: Track, timestampMs: number): void {
+  'worklet'
+  const anchorRoi = takeAnchorProbeRoi(tracker.anchor, track.personRoi, timestampMs)
+  const probeRoi = anchorRoi ?? takeCenterProbeRoi(tracker.centerProbe, track.personRoi, timestampMs)
+  if (probeRoi !== null)
+    track.probe = anchorRoi === null ? 'center' : 'anchor'
+  setNextRoi(tracker, probeRoi ?? track.heldRoi)
 }
 
 function stepTrack(tracker: PoseTracker, track: Track, estimate: PoseEstimate, pose: PoseFrame): PoseFrame[] {
@@ -186,9 +220,7 @@ function stepTrack(tracker: PoseTracker, track: Track, estimate: PoseEstimate, p
   track.heldRoi = computeCrop(followRoi(track.heldRoi, track.personRoi), tracker.aspectRatio, tracker.lane).roi
   track.lastSeenMs = timestampMs
   updateAnchor(tracker.anchor, track.personRoi, timestampMs)
-  const probeRoi = takeProbeRoi(tracker.anchor, track.personRoi, timestampMs)
-  track.isProbing = probeRoi !== null
-  setNextRoi(tracker, probeRoi ?? track.heldRoi)
+  planTrackCrop(tracker, track, timestampMs)
   return poses
 }
 
@@ -203,7 +235,6 @@ export function stepPoseTracker(tracker: PoseTracker, output: PoseModelOutput, t
   const landmarks = isPersonPresent(tracker, estimate) ? estimate.landmarks : null
   const pose = { timestampMs, aspectRatio, presence: estimate.presence, landmarks }
   if (phase.kind === 'tracking')
-    return phase.isProbing ? stepProbe(tracker, phase, estimate, pose) : stepTrack(tracker, phase, estimate, pose)
-  const acquisition: Acquisition = phase.kind === 'acquiring' ? phase : { kind: 'acquiring', frameCount: 0, confidentFrameCount: 0, poses: [] }
-  return stepAcquisition(tracker, acquisition, estimate, pose)
+    return phase.probe === null ? stepTrack(tracker, phase, estimate, pose) : stepProbe(tracker, phase, estimate, pose)
+  return stepAcquisition(tracker, phase.kind === 'acquiring' ? phase : createAcquisition(), estimate, pose)
 }

@@ -43,7 +43,7 @@ export function updateAnchor(anchor: TrackingAnchor, trackedRoi: Roi, timestampM
 }
 
 /** The anchor's ROI when the tracked person has left it sideways and a probe is due, otherwise `null`. */
-export function takeProbeRoi(anchor: TrackingAnchor, trackedRoi: Roi, timestampMs: number): Roi | null {
+export function takeAnchorProbeRoi(anchor: TrackingAnchor, trackedRoi: Roi, timestampMs: number): Roi | null {
   'worklet'
   if (anchor.roi === null || timestampMs - anchor.lastProbeMs < PROBE_INTERVAL_MS)
     return null
