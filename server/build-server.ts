@@ -73,6 +73,9 @@ export function buildServer(dependencies: ServerDependencies): Api {
   })
   api.addHook('onSend', async (_request, reply) => {
     reply.header('cache-control', 'no-store')
+    // During shutdown, a kept-alive connection would hold `close()` until its idle timeout.
+    if (!api.server.listening)
+      reply.header('connection', 'close')
   })
 
   api.get('/health', { logLevel: 'warn' }, async () => {
