@@ -21,7 +21,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    permissions: ['android.permission.CAMERA'],
+    permissions: ['android.permission.CAMERA', 'android.permission.health.WRITE_EXERCISE', 'android.permission.health.WRITE_ACTIVE_CALORIES_BURNED'],
     adaptiveIcon: {
       foregroundImage: './src/assets/images/android-icon-foreground.png',
       monochromeImage: './src/assets/images/android-icon-monochrome.png',
@@ -32,6 +32,12 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './src/assets/images/splash.png', imageWidth: 200, backgroundColor: '#F7F7F8', dark: { backgroundColor: '#000000' } }],
     ['react-native-fast-tflite', { enableCoreMLDelegate: true, enableAndroidGpuLibraries: true }],
+    ['@kingstinct/react-native-healthkit', {
+      background: false,
+      NSHealthShareUsageDescription: 'Skipline reads nothing from Health. It only saves your workouts there.',
+      NSHealthUpdateUsageDescription: 'Skipline saves your jump rope workouts and their calories to Health.',
+    }],
+    'react-native-health-connect',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -4,8 +4,10 @@ import { useEffect } from 'react'
 import { useStores } from '@/hooks/use-app-context'
 import { CameraSection } from '@dev/control-panel/camera-section'
 import { ControlPanel } from '@dev/control-panel/control-panel'
+import { HealthSection } from '@dev/control-panel/health-section'
 import { PanelChoice } from '@dev/control-panel/panel-controls'
 import { PhoneSection } from '@dev/control-panel/phone-section'
+import { SeedSection } from '@dev/control-panel/seed-section'
 
 import { CameraInputSection } from './image-camera/camera-input-section'
 
@@ -26,6 +28,8 @@ export function PreviewPanel({ services, storage, clockDriver, cameraInput }: Om
       <PanelChoice title="Clock" options={{ 'Stopped': 0, '1×': 1, '4×': 4, '16×': 16 }} getValue={clockDriver.getRate} setValue={clockDriver.setRate} />
       <PanelChoice title="Connectivity" options={{ Online: true, Offline: false }} getValue={services.networkStatus.isOnline} setValue={services.networkStatus.setOnline} />
       <PhoneSection services={services} />
+      <HealthSection healthStore={services.healthStore} />
+      <SeedSection />
     </ControlPanel>
   )
 }

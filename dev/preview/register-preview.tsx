@@ -5,6 +5,7 @@ import { nativeSpeech } from '@/services/speech/native-speech'
 import { createStandInServices } from '@dev/stand-ins/stand-in-services'
 
 import { startClockDriver } from './clock-driver'
+import { downloadFileSharing } from './download-file-sharing'
 import { createCameraInputStore, createSwitchableCameraView } from './image-camera/camera-input'
 import { PreviewPanel } from './preview-panel'
 
@@ -17,6 +18,7 @@ export function registerPreview(storage: BrowserStorage): void {
     services.soundPlayer.connectOutput(createNativeSoundPlayer(systemClock))
     services.speech.connectOutput(nativeSpeech)
   }
+  services.fileSharing.shareCsvFile = downloadFileSharing.shareCsvFile
   const clockDriver = startClockDriver(services.clock)
   const cameraInput = createCameraInputStore()
   services.poseCamera.View = createSwitchableCameraView(services, clockDriver, cameraInput)

@@ -1,7 +1,9 @@
 import { createManualClock } from '@test/manual-clock'
 
 import { createStandInCamera } from './camera/stand-in-camera'
+import { createFakeHealthStore } from './fake-health-store'
 import { createStandInSoundPlayer, createStandInSpeech } from './stand-in-audio'
+import { createStandInFileSharing } from './stand-in-file-sharing'
 import { createStandInNetworkStatus } from './stand-in-network-status'
 import { createStandInAppActivity, createStandInKeepAwake, createStandInPhoneMotion } from './stand-in-phone'
 import { createStandInSystemSettings } from './stand-in-system-settings'
@@ -24,6 +26,8 @@ export function createStandInServices({ storage, wallTimeMs }: StandInOptions) {
     appActivity: createStandInAppActivity(),
     clock,
     createId: (): string => crypto.randomUUID(),
+    fileSharing: createStandInFileSharing(),
+    healthStore: createFakeHealthStore(),
     keepAwake: createStandInKeepAwake(),
     networkStatus: createStandInNetworkStatus(),
     poseCamera: createStandInCamera(clock),

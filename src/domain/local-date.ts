@@ -8,6 +8,11 @@ export function toLocalDate(time: number | Date): LocalDate {
   return formatISO(time, { representation: 'date' })
 }
 
+/** `yyyy-MM` */
+export function toLocalMonth(localDate: LocalDate): string {
+  return localDate.slice(0, 'yyyy-MM'.length)
+}
+
 export function addLocalDays(localDate: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseISO(localDate), dayCount))
 }

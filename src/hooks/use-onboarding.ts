@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 import { BackHandler } from 'react-native'
 
 import { createWeightInputSchema } from '@/domain/weight'
-import { showToast } from '@/stores/toast-store'
+import { saveOrNotify } from '@/stores/save-or-notify'
 
 import { useStores } from './use-app-context'
 
@@ -50,12 +50,7 @@ export function useOnboarding(): Onboarding {
   }, [stepIndex])
 
   function saveProfile(): void {
-    try {
-      profile.update({ unitSystem: answers.unitSystem, weightKg: weight.data, defaultSource: answers.defaultSource, hasCompletedOnboarding: true })
-    }
-    catch {
-      showToast('Couldn’t save. Free up some storage and try again.', 'error')
-    }
+    saveOrNotify(() => profile.update({ unitSystem: answers.unitSystem, weightKg: weight.data, defaultSource: answers.defaultSource, hasCompletedOnboarding: true }))
   }
 
   function completeStep(): void {

@@ -1,5 +1,7 @@
 import type { AppActivity } from './app-activity/app-activity'
 import type { Clock } from './clock/clock'
+import type { FileSharing } from './file-sharing/file-sharing'
+import type { HealthStore } from './health-store/health-store'
 import type { KeepAwake } from './keep-awake/keep-awake'
 import type { NetworkStatus } from './network-status/network-status'
 import type { PhoneMotion } from './phone-motion/phone-motion'
@@ -15,6 +17,8 @@ export interface AppServices {
   clock: Clock
   /** Returns a random UUID. */
   createId: () => string
+  fileSharing: FileSharing
+  healthStore: HealthStore
   keepAwake: KeepAwake
   networkStatus: NetworkStatus
   poseCamera: PoseCamera

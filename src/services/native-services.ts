@@ -1,9 +1,13 @@
 import { randomUUID } from 'expo-crypto'
 import { openSettings } from 'expo-linking'
+import { Platform } from 'react-native'
 import { createMMKV } from 'react-native-mmkv'
 
 import { nativeAppActivity } from './app-activity/native-app-activity'
 import { systemClock } from './clock/system-clock'
+import { nativeFileSharing } from './file-sharing/native-file-sharing'
+import { appleHealthStore } from './health-store/apple-health-store'
+import { healthConnectStore } from './health-store/health-connect-store'
 import { nativeKeepAwake } from './keep-awake/native-keep-awake'
 import { createNativeNetworkStatus } from './network-status/native-network-status'
 import { nativePhoneMotion } from './phone-motion/native-phone-motion'
@@ -18,6 +22,8 @@ export function createNativeServices(): AppServices {
     appActivity: nativeAppActivity,
     clock: systemClock,
     createId: randomUUID,
+    fileSharing: nativeFileSharing,
+    healthStore: Platform.OS === 'ios' ? appleHealthStore : healthConnectStore,
     keepAwake: nativeKeepAwake,
     networkStatus: createNativeNetworkStatus(),
     poseCamera: createNativePoseCamera(systemClock),

@@ -2,11 +2,13 @@ import { createDefaultProfile, profileSchema } from '@/domain/profile'
 import { DEFAULT_INTERVAL_CONFIG } from '@/domain/session/interval-presets'
 import { intervalConfigSchema } from '@contracts/workout'
 
+import { createOutboxStore } from './outbox-store'
 import { migrateStorage } from './persistence/migrate-storage'
 import { createPersistedStore } from './persistence/persisted-store'
 import { createDraftStore } from './session/draft-store'
 import { createWorkoutStore } from './workouts/workout-store'
 
+import type { OutboxStore } from './outbox-store'
 import type { PersistedStore } from './persistence/persisted-store'
 import type { DraftStore } from './session/draft-store'
 import type { WorkoutStore } from './workouts/workout-store'
@@ -17,6 +19,7 @@ import type { IntervalConfig } from '@contracts/workout'
 export interface AppStores {
   drafts: DraftStore
   lastInterval: PersistedStore<IntervalConfig>
+  outbox: OutboxStore
   profile: PersistedStore<Profile>
   workouts: WorkoutStore
 }
@@ -26,6 +29,7 @@ export function createAppStores({ clock, createId, storage }: Pick<AppServices, 
   return {
     drafts: createDraftStore(storage),
     lastInterval: createPersistedStore(storage, { key: 'lastInterval', schema: intervalConfigSchema, initialState: DEFAULT_INTERVAL_CONFIG }),
+    outbox: createOutboxStore(storage),
     profile: createPersistedStore(storage, { key: 'profile', schema: profileSchema, initialState: createDefaultProfile(createId()) }),
     workouts: createWorkoutStore(storage, clock),
   }

@@ -1,6 +1,9 @@
+import { startHealthSync } from './health-sync'
+
 import type { AppContext, BackgroundTask } from './app-context'
 
 const BACKGROUND_TASKS: BackgroundTask[] = [
+  startHealthSync,
 ]
 
 /** Returns the function that stops every task. */

@@ -32,6 +32,9 @@ export interface ThemeColors {
   warning: string
   danger: string
   scrim: string
+  /** Heatmap fills from no activity to the most, and the text on each. */
+  heatLevels: string[]
+  onHeatLevels: string[]
   tints: Record<TintName, Tint>
 }
 
@@ -52,6 +55,8 @@ export const lightColors: ThemeColors = {
   warning: '#B45309',
   danger: '#DC2626',
   scrim: 'rgba(9, 9, 11, 0.5)',
+  heatLevels: ['#EDEDEF', palette.orange[200], palette.orange[300], palette.orange[500], palette.orange[700]],
+  onHeatLevels: [palette.neutral[600], palette.neutral[950], palette.neutral[950], palette.neutral[950], palette.white],
   tints: {
     neutral: { foreground: palette.neutral[600], background: palette.neutral[100] },
     orange: { foreground: palette.orange[700], background: '#FFEFDF' },
@@ -80,6 +85,8 @@ export const darkColors: ThemeColors = {
   warning: '#F59E0B',
   danger: '#F87171',
   scrim: 'rgba(0, 0, 0, 0.72)',
+  heatLevels: [palette.neutral[800], '#6B3315', '#B0480F', palette.orange[500], palette.orange[300]],
+  onHeatLevels: [palette.neutral[400], palette.white, palette.white, palette.neutral[950], palette.neutral[950]],
   tints: {
     neutral: { foreground: palette.neutral[400], background: palette.neutral[800] },
     orange: { foreground: palette.orange[400], background: '#3A2416' },

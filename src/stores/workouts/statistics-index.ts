@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { toLocalMonth } from '@/domain/local-date'
 import { computeStatisticsTable, mergeStatisticsTables, statisticsTableSchema } from '@/domain/workout-statistics'
 import { readRecord } from '@/stores/persistence/read-record'
 
@@ -27,10 +28,6 @@ const monthCacheSchema = z.object({
   // Validating every day's table would dominate the launch time.
   days: z.record(z.string(), z.custom<StatisticsTable>()),
 })
-
-function getMonth(localDate: LocalDate): string {
-  return localDate.slice(0, 'yyyy-MM'.length)
-}
 
 function getYear(month: string): string {
   return month.slice(0, 'yyyy'.length)
@@ -63,9 +60,9 @@ export function openStatisticsIndex(storage: KeyValueStorage, records: WorkoutRe
 
   function recomputeDates(localDates: LocalDate[]): void {
     for (const localDate of localDates)
-      setTable(localDate, getMonth(localDate), mergeStatisticsTables(records.listWorkoutsOnDate(localDate).map(computeStatisticsTable)))
+      setTable(localDate, toLocalMonth(localDate), mergeStatisticsTables(records.listWorkoutsOnDate(localDate).map(computeStatisticsTable)))
 
-    const months = listUnique(localDates.map(getMonth))
+    const months = listUnique(localDates.map(toLocalMonth))
     for (const month of months)
       setTable(month, getYear(month), mergeChildren(month))
     recomputeYears(listUnique(months.map(getYear)))
@@ -84,7 +81,7 @@ export function openStatisticsIndex(storage: KeyValueStorage, records: WorkoutRe
   }
 
   const storedDates = records.listDates()
-  const storedMonths = listUnique(storedDates.map(getMonth))
+  const storedMonths = listUnique(storedDates.map(toLocalMonth))
   storedMonths.forEach(loadMonth)
   recomputeDates(storedDates.filter(localDate => !tables.has(localDate)))
   recomputeYears(listUnique(storedMonths.map(getYear)))
@@ -93,7 +90,7 @@ export function openStatisticsIndex(storage: KeyValueStorage, records: WorkoutRe
     getTable: period => tables.get(period),
     updateDates(localDates, writeWorkouts) {
       // Without its cache, a month is rebuilt at the next launch if the app is killed during the write.
-      for (const month of listUnique(localDates.map(getMonth)))
+      for (const month of listUnique(localDates.map(toLocalMonth)))
         storage.remove(CACHE_KEY_PREFIX + month)
       try {
         writeWorkouts()
