@@ -9,7 +9,7 @@ import { renderTrack } from './audio/music/arrangement'
 import { encodeWav } from './audio/wav-file'
 
 const OUTPUT_DIRECTORY = 'src/assets/music'
-const AAC_ARGUMENTS = ['-c:a', 'aac', '-b:a', '48k', '-fflags', '+bitexact', '-movflags', '+faststart']
+const AAC_ARGUMENTS = ['-c:a', 'aac', '-b:a', '40k', '-fflags', '+bitexact', '-movflags', '+faststart']
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true })
 for (const track of Object.values(RHYTHM_TRACKS)) {

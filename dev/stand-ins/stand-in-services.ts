@@ -6,6 +6,7 @@ import { createStandInSoundPlayer, createStandInSpeech } from './stand-in-audio'
 import { createStandInFileSharing } from './stand-in-file-sharing'
 import { createStandInNetworkStatus } from './stand-in-network-status'
 import { createStandInAppActivity, createStandInKeepAwake, createStandInPhoneMotion } from './stand-in-phone'
+import { createStandInScreenOrientation } from './stand-in-screen-orientation'
 import { createStandInSystemSettings } from './stand-in-system-settings'
 
 import type { AppServices } from '@/services/app-services'
@@ -32,6 +33,7 @@ export function createStandInServices({ storage, wallTimeMs }: StandInOptions) {
     networkStatus: createStandInNetworkStatus(),
     poseCamera: createStandInCamera(clock),
     phoneMotion: createStandInPhoneMotion(clock),
+    screenOrientation: createStandInScreenOrientation(),
     soundPlayer: createStandInSoundPlayer(),
     speech: createStandInSpeech(),
     storage,

@@ -6,6 +6,7 @@ import type { KeepAwake } from './keep-awake/keep-awake'
 import type { NetworkStatus } from './network-status/network-status'
 import type { PhoneMotion } from './phone-motion/phone-motion'
 import type { PoseCamera } from './pose-camera/pose-camera'
+import type { ScreenOrientation } from './screen-orientation/screen-orientation'
 import type { SoundPlayer } from './sound/sound-player'
 import type { Speech } from './speech/speech'
 import type { KeyValueStorage } from './storage/key-value-storage'
@@ -23,6 +24,7 @@ export interface AppServices {
   networkStatus: NetworkStatus
   poseCamera: PoseCamera
   phoneMotion: PhoneMotion
+  screenOrientation: ScreenOrientation
   soundPlayer: SoundPlayer
   speech: Speech
   storage: KeyValueStorage

@@ -12,6 +12,7 @@ import { nativeKeepAwake } from './keep-awake/native-keep-awake'
 import { createNativeNetworkStatus } from './network-status/native-network-status'
 import { nativePhoneMotion } from './phone-motion/native-phone-motion'
 import { createNativePoseCamera } from './pose-camera/native-pose-camera'
+import { nativeScreenOrientation } from './screen-orientation/native-screen-orientation'
 import { createNativeSoundPlayer } from './sound/native-sound-player'
 import { nativeSpeech } from './speech/native-speech'
 
@@ -28,6 +29,7 @@ export function createNativeServices(): AppServices {
     networkStatus: createNativeNetworkStatus(),
     poseCamera: createNativePoseCamera(systemClock),
     phoneMotion: nativePhoneMotion,
+    screenOrientation: nativeScreenOrientation,
     soundPlayer: createNativeSoundPlayer(systemClock),
     speech: nativeSpeech,
     storage: createMMKV({ id: 'skipline' }),

@@ -108,12 +108,14 @@ const SECTION_PARTS: Record<SectionKind, Part[]> = {
   ending: [crash, kick, bass, finalChord],
 }
 
-/** Beat 0 of `track` is the first sample. */
+/** Beat 0 of `track` is the first sample, and the last bar ends with the last. */
 export function renderTrack(track: RhythmTrack): Samples {
   const beatSec = getBeatDurationMs(track) / 1000
   const composition = COMPOSITIONS[track.id]
-  const clips = listTrackBars(track).flatMap((bar, barIndex) => SECTION_PARTS[bar.kind]
+  const bars = listTrackBars(track)
+  const clips = bars.flatMap((bar, barIndex) => SECTION_PARTS[bar.kind]
     .flatMap(part => part({ bar, composition, beatSec }))
     .map(clip => ({ ...clip, startSec: clip.startSec + barIndex * BEATS_PER_BAR * beatSec })))
-  return normalisePeak(normalisePeak(mixClips(clips), SATURATION_DRIVE).map(Math.tanh), 0.85)
+  const mix = mixClips(clips, bars.length * BEATS_PER_BAR * beatSec)
+  return normalisePeak(normalisePeak(mix, SATURATION_DRIVE).map(Math.tanh), 0.76)
 }

@@ -101,7 +101,8 @@ function drawGauges(painter: Painter, { state, timeMs }: DuelFrame, playerIndex:
   painter.drawGroup({ x: mirrorX(outerX, playerIndex), y: y + 26 }, () => painter.drawPath(SHIELD_ICON_PATH, SHIELD_COLOR))
 }
 
-export function drawAircraftDuelScene(painter: Painter, frame: DuelFrame): void {
+/** The scene without its scoreboard. */
+export function drawDuelAction(painter: Painter, frame: DuelFrame): void {
   const { state } = frame
   painter.drawGroup(computeShake(frame, { explosion: 9 }), () => {
     drawDuelScenery(painter, frame)
@@ -113,6 +114,10 @@ export function drawAircraftDuelScene(painter: Painter, frame: DuelFrame): void 
       drawShot(painter, shot, frame.timeMs)
     drawEffects(painter, frame, EFFECT_DRAWERS)
   })
+}
+
+export function drawAircraftDuelScene(painter: Painter, frame: DuelFrame): void {
+  drawDuelAction(painter, frame)
   drawVerdict(painter, frame)
   for (const playerIndex of PLAYER_INDICES)
     drawGauges(painter, frame, playerIndex)

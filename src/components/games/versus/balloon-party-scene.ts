@@ -111,7 +111,8 @@ function drawScore(painter: Painter, { state }: PartyFrame, playerIndex: PlayerI
   painter.drawText(String(state.scores[playerIndex]), x, 46, { size: 56, color })
 }
 
-export function drawBalloonPartyScene(painter: Painter, frame: PartyFrame): void {
+/** The scene without its scoreboard. */
+export function drawPartyAction(painter: Painter, frame: PartyFrame): void {
   drawPartyScenery(painter, frame)
   for (const playerIndex of PLAYER_INDICES) {
     painter.drawGroup({ x: mirrorX(0, playerIndex), scaleX: playerIndex === 0 ? 1 : -1 }, () => drawPumpStation(painter, frame, playerIndex))
@@ -119,6 +120,10 @@ export function drawBalloonPartyScene(painter: Painter, frame: PartyFrame): void
       drawCurrentBalloon(painter, frame, playerIndex)
   }
   drawEffects(painter, frame, EFFECT_DRAWERS)
+}
+
+export function drawBalloonPartyScene(painter: Painter, frame: PartyFrame): void {
+  drawPartyAction(painter, frame)
   drawVerdict(painter, frame)
   for (const playerIndex of PLAYER_INDICES)
     drawScore(painter, frame, playerIndex)
