@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useEffect } from 'react'
 
 import { useStores } from '@/hooks/use-app-context'
+import { BillingSection } from '@dev/control-panel/billing-section'
 import { CameraSection } from '@dev/control-panel/camera-section'
 import { ControlPanel } from '@dev/control-panel/control-panel'
 import { HealthSection } from '@dev/control-panel/health-section'
@@ -30,6 +31,7 @@ export function PreviewPanel({ services, storage, clockDriver, cameraInput }: Om
       <PhoneSection services={services} />
       <HealthSection healthStore={services.healthStore} />
       <SeedSection />
+      <BillingSection billing={services.billing} />
     </ControlPanel>
   )
 }

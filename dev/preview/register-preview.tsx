@@ -10,9 +10,15 @@ import { createCameraInputStore, createSwitchableCameraView } from './image-came
 import { PreviewPanel } from './preview-panel'
 
 import type { BrowserStorage } from './browser-storage'
+import type { StoreAccountStorage } from '@test/fake-billing'
+
+const storeAccountStorage: StoreAccountStorage = {
+  getString: key => localStorage.getItem(key) ?? undefined,
+  set: (key, value) => localStorage.setItem(key, value),
+}
 
 export function registerPreview(storage: BrowserStorage): void {
-  const services = createStandInServices({ storage, wallTimeMs: Date.now() })
+  const services = createStandInServices({ storage, storeAccountStorage, wallTimeMs: Date.now() })
   // expo-audio and expo-speech also run in a browser. An automated one stays silent.
   if (!navigator.webdriver) {
     services.soundPlayer.connectOutput(createNativeSoundPlayer(systemClock))

@@ -1,4 +1,6 @@
+import { createFakeBilling } from '@test/fake-billing'
 import { createManualClock } from '@test/manual-clock'
+import { createMemoryStorage } from '@test/memory-storage'
 
 import { createStandInCamera } from './camera/stand-in-camera'
 import { createFakeHealthStore } from './fake-health-store'
@@ -11,9 +13,12 @@ import { createStandInSystemSettings } from './stand-in-system-settings'
 
 import type { AppServices } from '@/services/app-services'
 import type { KeyValueStorage } from '@/services/storage/key-value-storage'
+import type { StoreAccountStorage } from '@test/fake-billing'
 
 export interface StandInOptions {
   storage: KeyValueStorage
+  /** Holds the fake store's account. Defaults to memory. */
+  storeAccountStorage?: StoreAccountStorage
   wallTimeMs: number
 }
 
@@ -21,16 +26,19 @@ export interface StandInOptions {
 export type StandInServices = ReturnType<typeof createStandInServices>
 
 /** Stand-ins for every service, for the preview and for screen tests. */
-export function createStandInServices({ storage, wallTimeMs }: StandInOptions) {
+export function createStandInServices({ storage, storeAccountStorage = createMemoryStorage(), wallTimeMs }: StandInOptions) {
   const clock = createManualClock(wallTimeMs)
+  const createId = (): string => crypto.randomUUID()
+  const networkStatus = createStandInNetworkStatus()
   return {
     appActivity: createStandInAppActivity(),
+    billing: createFakeBilling({ clock, createId, networkStatus, accountStorage: storeAccountStorage }),
     clock,
-    createId: (): string => crypto.randomUUID(),
+    createId,
     fileSharing: createStandInFileSharing(),
     healthStore: createFakeHealthStore(),
     keepAwake: createStandInKeepAwake(),
-    networkStatus: createStandInNetworkStatus(),
+    networkStatus,
     poseCamera: createStandInCamera(clock),
     phoneMotion: createStandInPhoneMotion(clock),
     screenOrientation: createStandInScreenOrientation(),

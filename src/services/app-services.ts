@@ -1,4 +1,5 @@
 import type { AppActivity } from './app-activity/app-activity'
+import type { Billing } from './billing/billing'
 import type { Clock } from './clock/clock'
 import type { FileSharing } from './file-sharing/file-sharing'
 import type { HealthStore } from './health-store/health-store'
@@ -15,6 +16,7 @@ import type { SystemSettings } from './system-settings/system-settings'
 /** Everything the app takes from the device. An entry point passes the implementations. */
 export interface AppServices {
   appActivity: AppActivity
+  billing: Billing
   clock: Clock
   /** Returns a random UUID. */
   createId: () => string

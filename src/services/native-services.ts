@@ -4,6 +4,7 @@ import { Platform } from 'react-native'
 import { createMMKV } from 'react-native-mmkv'
 
 import { nativeAppActivity } from './app-activity/native-app-activity'
+import { createNativeBilling } from './billing/native-billing'
 import { systemClock } from './clock/system-clock'
 import { nativeFileSharing } from './file-sharing/native-file-sharing'
 import { appleHealthStore } from './health-store/apple-health-store'
@@ -21,6 +22,7 @@ import type { AppServices } from './app-services'
 export function createNativeServices(): AppServices {
   return {
     appActivity: nativeAppActivity,
+    billing: createNativeBilling(systemClock),
     clock: systemClock,
     createId: randomUUID,
     fileSharing: nativeFileSharing,

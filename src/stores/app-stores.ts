@@ -2,22 +2,31 @@ import { createDefaultProfile, profileSchema } from '@/domain/profile'
 import { DEFAULT_INTERVAL_CONFIG } from '@/domain/session/interval-presets'
 import { intervalConfigSchema } from '@contracts/workout'
 
+import { createAchievementFactsStore } from './achievement-facts-store'
+import { createAchievementStore } from './achievement-store'
+import { createEntitlementStore } from './entitlement-store'
 import { createOutboxStore } from './outbox-store'
 import { migrateStorage } from './persistence/migrate-storage'
 import { createPersistedStore } from './persistence/persisted-store'
 import { createDraftStore } from './session/draft-store'
 import { createWorkoutStore } from './workouts/workout-store'
 
+import type { AchievementStore } from './achievement-store'
+import type { EntitlementStore } from './entitlement-store'
 import type { OutboxStore } from './outbox-store'
-import type { PersistedStore } from './persistence/persisted-store'
+import type { PersistedStore, ReadableStore } from './persistence/persisted-store'
 import type { DraftStore } from './session/draft-store'
 import type { WorkoutStore } from './workouts/workout-store'
+import type { StoredFacts } from '@/domain/achievements/achievement'
 import type { Profile } from '@/domain/profile'
 import type { AppServices } from '@/services/app-services'
 import type { IntervalConfig } from '@contracts/workout'
 
 export interface AppStores {
+  achievementFacts: ReadableStore<StoredFacts>
+  achievements: AchievementStore
   drafts: DraftStore
+  entitlement: EntitlementStore
   lastInterval: PersistedStore<IntervalConfig>
   outbox: OutboxStore
   profile: PersistedStore<Profile>
@@ -26,11 +35,14 @@ export interface AppStores {
 
 export function createAppStores({ clock, createId, storage }: Pick<AppServices, 'clock' | 'createId' | 'storage'>): AppStores {
   migrateStorage(storage)
-  return {
+  const stores = {
+    achievements: createAchievementStore(storage),
     drafts: createDraftStore(storage),
+    entitlement: createEntitlementStore(storage, clock),
     lastInterval: createPersistedStore(storage, { key: 'lastInterval', schema: intervalConfigSchema, initialState: DEFAULT_INTERVAL_CONFIG }),
     outbox: createOutboxStore(storage),
     profile: createPersistedStore(storage, { key: 'profile', schema: profileSchema, initialState: createDefaultProfile(createId()) }),
     workouts: createWorkoutStore(storage, clock),
   }
+  return { ...stores, achievementFacts: createAchievementFactsStore(stores) }
 }

@@ -1,9 +1,13 @@
+import { startAchievementUnlocking } from './achievement-unlocking'
+import { startEntitlementRefresh } from './entitlement-refresh'
 import { startHealthSync } from './health-sync'
 
 import type { AppContext, BackgroundTask } from './app-context'
 
 const BACKGROUND_TASKS: BackgroundTask[] = [
   startHealthSync,
+  startAchievementUnlocking,
+  startEntitlementRefresh,
 ]
 
 /** Returns the function that stops every task. */

@@ -11,6 +11,7 @@ export default function MainLayout(): ReactNode {
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Screen name="(drawer)" />
+      <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
     </Stack>
   )
 }

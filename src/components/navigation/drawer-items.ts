@@ -14,5 +14,6 @@ export const DRAWER_ITEMS: DrawerItem[] = [
   { routeName: 'index', label: 'Home', icon: 'home-variant-outline', section: 'Train' },
   { routeName: 'history', label: 'History', icon: 'chart-bar', section: 'Progress' },
   { routeName: 'heatmap', label: 'Heatmap', icon: 'calendar-month-outline', section: 'Progress' },
+  { routeName: 'achievements', label: 'Achievements', icon: 'trophy-outline', section: 'Progress' },
   { routeName: 'settings', label: 'Settings', icon: 'cog-outline', section: 'App' },
 ]

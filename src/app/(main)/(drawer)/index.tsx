@@ -1,3 +1,4 @@
+import { AchievementsButton } from '@/components/achievements/achievements-button'
 import { FreeJumpCard } from '@/components/home/free-jump-card'
 import { HomeTileGrid } from '@/components/home/home-tile'
 import { IntervalTile } from '@/components/home/interval-tile'
@@ -13,7 +14,7 @@ export default function HomeScreen(): ReactNode {
   useDraftRecovery()
 
   return (
-    <Screen title="Skipline" leading="menu">
+    <Screen title="Skipline" leading="menu" trailing={<AchievementsButton />}>
       <TodayCard />
       <FreeJumpCard onStart={() => void startWorkout({ mode: 'free' })} />
       <HomeTileGrid>

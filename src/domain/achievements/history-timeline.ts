@@ -1,0 +1,69 @@
+import { addLocalDays } from '@/domain/local-date'
+import { computeStatisticsTable, EMPTY_STATISTICS, mergeStatistics, mergeStatisticsTables } from '@/domain/workout-statistics'
+
+import type { HistorySnapshot } from './achievement'
+import type { LocalDate } from '@/domain/local-date'
+import type { Workout } from '@/domain/workout'
+import type { StatisticsPeriod, WorkoutHistory } from '@/domain/workout-history'
+import type { WorkoutCategory, WorkoutStatistics } from '@/domain/workout-statistics'
+
+/** Snapshots of one `WorkoutHistory`. It reads each day's workouts at most once. */
+export interface HistoryTimeline {
+  /** Oldest first. */
+  listActiveDates: () => LocalDate[]
+  getSnapshotAfterDay: (localDate: LocalDate) => HistorySnapshot
+  /** Oldest first. */
+  listSnapshotsAfterWorkouts: (localDate: LocalDate) => { workout: Workout, snapshot: HistorySnapshot }[]
+}
+
+function listNumbersBelow(start: number, end: number): string[] {
+  return Array.from({ length: end - start }, (_, index) => String(start + index).padStart(2, '0'))
+}
+
+/** The years, months and days that together cover `firstYear` up to the day before `localDate`. */
+function listPeriodsBefore(localDate: LocalDate, firstYear: number): StatisticsPeriod[] {
+  const [year, month, day] = localDate.split('-')
+  return [
+    ...listNumbersBelow(firstYear, Number(year)),
+    ...listNumbersBelow(1, Number(month)).map(earlierMonth => `${year}-${earlierMonth}`),
+    ...listNumbersBelow(1, Number(day)).map(earlierDay => `${year}-${month}-${earlierDay}`),
+  ]
+}
+
+export function createHistoryTimeline(history: WorkoutHistory): HistoryTimeline {
+  const workoutsByDate = new Map<LocalDate, Workout[]>()
+  let activeDates: LocalDate[] | undefined
+
+  function listActiveDates(): LocalDate[] {
+    activeDates ??= history.listActiveDates().reverse()
+    return activeDates
+  }
+
+  function listWorkouts(localDate: LocalDate): Workout[] {
+    const workouts = workoutsByDate.get(localDate) ?? history.listWorkoutsOnDate(localDate).reverse()
+    workoutsByDate.set(localDate, workouts)
+    return workouts
+  }
+
+  function createSnapshot(localDate: LocalDate, getLastDay: (category: WorkoutCategory) => WorkoutStatistics, listLastWorkouts: () => Workout[]): HistorySnapshot {
+    return {
+      localDate,
+      listWorkouts: listLastWorkouts,
+      getDayStatistics: dayIndex => dayIndex === 0 ? getLastDay('all') : history.getStatistics(addLocalDays(localDate, -dayIndex)),
+      getTotals(category = 'all') {
+        const firstYear = Number.parseInt(listActiveDates()[0] ?? localDate, 10)
+        return listPeriodsBefore(localDate, firstYear).map(period => history.getStatistics(period, category)).reduce(mergeStatistics, getLastDay(category))
+      },
+    }
+  }
+
+  return {
+    listActiveDates,
+    getSnapshotAfterDay: localDate => createSnapshot(localDate, category => history.getStatistics(localDate, category), () => listWorkouts(localDate)),
+    listSnapshotsAfterWorkouts: localDate => listWorkouts(localDate).map((workout, index, workouts) => {
+      const earlierWorkouts = workouts.slice(0, index + 1)
+      const table = mergeStatisticsTables(earlierWorkouts.map(computeStatisticsTable))
+      return { workout, snapshot: createSnapshot(localDate, category => table[category] ?? EMPTY_STATISTICS, () => earlierWorkouts) }
+    }),
+  }
+}

@@ -1,0 +1,91 @@
+import { addLocalDays, toLocalDate } from '@/domain/local-date'
+import { shouldReplaceAchievement } from '@contracts/sync'
+
+import { ACHIEVEMENTS } from './catalogue'
+import { createHistoryTimeline } from './history-timeline'
+
+import type { AchievementFacts, AchievementRule, AchievementUnlocks, HistorySnapshot, LifetimeRule, WindowRule } from './achievement'
+import type { HistoryTimeline } from './history-timeline'
+import type { LocalDate } from '@/domain/local-date'
+import type { AchievementUnlock } from '@contracts/achievement'
+import type { WorkoutData } from '@contracts/workout'
+
+type HistoryRule = (LifetimeRule | WindowRule) & { target: number }
+
+interface UnlockSearch {
+  facts: AchievementFacts
+  timeline: HistoryTimeline
+  /** Sorted, without duplicates. */
+  changedDates: LocalDate[]
+}
+
+function isMet(rule: HistoryRule, snapshot: HistorySnapshot): boolean {
+  return (rule.kind === 'lifetime' ? rule.measure(snapshot.getTotals) : rule.measure(snapshot)) >= rule.target
+}
+
+/** A binary search, which the rule's monotonic value allows. It runs only once the all-time totals meet the rule. */
+function findFirstLifetimeDate(rule: LifetimeRule & HistoryRule, { facts, timeline }: UnlockSearch): LocalDate | undefined {
+  if (rule.measure(category => facts.history.getStatistics('all', category)) < rule.target)
+    return undefined
+
+  const activeDates = timeline.listActiveDates()
+  let lowIndex = 0
+  let highIndex = activeDates.length - 1
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2)
+    if (isMet(rule, timeline.getSnapshotAfterDay(activeDates[middleIndex])))
+      highIndex = middleIndex
+    else
+      lowIndex = middleIndex + 1
+  }
+  return activeDates[lowIndex]
+}
+
+/** Tries each day whose window holds a changed date: a workout that arrives late can complete a later day's run. */
+function findFirstWindowDate(rule: WindowRule & HistoryRule, { facts, timeline, changedDates }: UnlockSearch): LocalDate | undefined {
+  // A workout from a time zone further east can be dated tomorrow.
+  const tomorrow = addLocalDays(toLocalDate(facts.wallTimeMs), 1)
+  let localDate = ''
+  for (const changedDate of changedDates) {
+    const windowEndDate = addLocalDays(changedDate, rule.dayCount - 1)
+    if (localDate < changedDate)
+      localDate = changedDate
+    for (; localDate <= windowEndDate && (localDate <= tomorrow || localDate === changedDate); localDate = addLocalDays(localDate, 1)) {
+      if (facts.history.getStatistics(localDate).workoutCount > 0 && isMet(rule, timeline.getSnapshotAfterDay(localDate)))
+        return localDate
+    }
+  }
+  return undefined
+}
+
+function findUnlockTimeMs(rule: AchievementRule, search: UnlockSearch): number | undefined {
+  if (rule.kind === 'facts')
+    return rule.measure(search.facts) >= rule.target ? search.facts.wallTimeMs : undefined
+
+  const localDate = rule.kind === 'lifetime' ? findFirstLifetimeDate(rule, search) : findFirstWindowDate(rule, search)
+  if (localDate === undefined)
+    return undefined
+  const workout = search.timeline.listSnapshotsAfterWorkouts(localDate).find(({ snapshot }) => isMet(rule, snapshot))?.workout
+  return workout && Date.parse(workout.startedAt) + workout.durationSec * 1000
+}
+
+/** Whether `candidate` is new, or earlier than the known unlock of its achievement. */
+export function isEarliestUnlock(unlocks: AchievementUnlocks, candidate: AchievementUnlock): boolean {
+  const current = unlocks.get(candidate.id)
+  return current === undefined || shouldReplaceAchievement(current, candidate)
+}
+
+/** The unlocks that are new or move to an earlier date, now that `facts.history` includes `changedWorkouts`. */
+export function findUnlocks(facts: AchievementFacts, unlocks: AchievementUnlocks, changedWorkouts: WorkoutData[]): AchievementUnlock[] {
+  const changedDates = [...new Set(changedWorkouts.map(workout => workout.localDate))].sort()
+  const search = { facts, timeline: createHistoryTimeline(facts.history), changedDates }
+  const firstChangeMs = changedWorkouts.reduce((earliestMs, workout) => Math.min(earliestMs, Date.parse(workout.startedAt)), Infinity)
+
+  return ACHIEVEMENTS.flatMap(({ id, rule }) => {
+    const current = unlocks.get(id)
+    if (current !== undefined && Date.parse(current.unlockedAt) <= firstChangeMs)
+      return []
+    const unlockTimeMs = findUnlockTimeMs(rule, search)
+    return unlockTimeMs === undefined ? [] : { id, unlockedAt: new Date(unlockTimeMs).toISOString() }
+  }).filter(unlock => isEarliestUnlock(unlocks, unlock))
+}

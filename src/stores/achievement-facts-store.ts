@@ -1,0 +1,16 @@
+import { createStore } from 'zustand/vanilla'
+
+import type { AppStores } from './app-stores'
+import type { ReadableStore } from './persistence/persisted-store'
+import type { StoredFacts } from '@/domain/achievements/achievement'
+
+/** Joins the stores that achievement rules read into one state, which changes when any of them does. */
+export function createAchievementFactsStore({ workouts }: Omit<AppStores, 'achievementFacts'>): ReadableStore<StoredFacts> {
+  const sourceStores = [workouts]
+  const readFacts = (): StoredFacts => ({ history: workouts.getState() })
+
+  const { setState, ...store } = createStore(readFacts)
+  for (const sourceStore of sourceStores)
+    sourceStore.subscribe(() => setState(readFacts(), true))
+  return store
+}
