@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { NewAchievements } from '@/components/achievements/new-achievements'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { Confetti } from '@/components/ui/confetti'
@@ -78,6 +79,7 @@ export function WorkoutSummary({ workout, isRecovered }: { workout: Workout, isR
           <WorkoutHero workout={workout} records={records} />
         </View>
         <WorkoutStatsCard workout={workout} />
+        <NewAchievements workout={workout} />
         <PaceCard workout={workout} />
       </Screen>
       {!isRecovered && <Confetti />}
