@@ -40,7 +40,7 @@ export function takeCenterProbeRoi(probe: CenterProbe, trackedRoi: Roi, timestam
 export function recordCenterProbe(probe: CenterProbe, estimate: PoseEstimate, trackedRoi: Roi): boolean {
   'worklet'
   const isMatch = estimate.presence >= MIN_MATCH_PRESENCE
-    && estimate.isUpright
+    && estimate.isStanding
     && Math.abs(estimate.roi.centerX - probe.roi.centerX) <= MAX_MATCH_OFFSET * probe.roi.side
     && estimate.roi.side >= MIN_MATCH_SIDE_RATIO * trackedRoi.side
   probe.matchCount = isMatch ? probe.matchCount + 1 : 0

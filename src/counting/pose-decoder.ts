@@ -19,7 +19,10 @@ export interface PoseEstimate {
   landmarks: Landmark[]
   /** The region in which the model expects this person next. Its centre is the hip midpoint. */
   roi: Roi
-  isUpright: boolean
+  /** Replaces `roi` during acquisition when the landmarks fill too little of it; otherwise `null`. */
+  zoomRoi: Roi | null
+  /** The torso is upright and the body fills its ROI. */
+  isStanding: boolean
 }
 
 export const VALUES_PER_LANDMARK = 5
@@ -31,6 +34,14 @@ export const ROI_SCALE_INDEX = 34
 export const ROI_SCALE_FACTOR = 2.5
 /** Height of the shoulders above the hips, in torso lengths. */
 const MIN_UPRIGHT_RISE = 0.6
+/**
+ * Height of the landmarks per ROI side. It is about 0.65 for a standing person. For a person who is
+ * far smaller than the crop the model keeps the ROI as it is and folds the limbs into the small area.
+ */
+const STANDING_FILL = 0.65
+const MIN_STANDING_FILL = 0.45
+/** A folded pose understates the person's height, so each step zooms only part of the way. */
+const MIN_ZOOM_STEP = 0.6
 
 function decodeLandmark(values: Float32Array, modelIndex: number, cropRoi: Roi, aspectRatio: number): Landmark {
   'worklet'
@@ -50,6 +61,16 @@ function isTorsoUpright(landmarks: Landmark[], aspectRatio: number): boolean {
   return rise > MIN_UPRIGHT_RISE * Math.hypot(rise, lean * aspectRatio)
 }
 
+function computeZoomRoi(landmarks: Landmark[], roi: Roi): Roi | null {
+  'worklet'
+  const ys = landmarks.map(landmark => landmark.y)
+  const top = Math.min(...ys)
+  const height = Math.max(...ys) - top
+  if (height >= MIN_STANDING_FILL * roi.side)
+    return null
+  return { centerX: roi.centerX, centerY: top + height / 2, side: Math.max(height / STANDING_FILL, MIN_ZOOM_STEP * roi.side) }
+}
+
 /** `cropRoi` is the region that the model saw. Non-finite output decodes with `presence` 0. */
 export function decodePose(output: PoseModelOutput, cropRoi: Roi, aspectRatio: number): PoseEstimate {
   'worklet'
@@ -58,10 +79,13 @@ export function decodePose(output: PoseModelOutput, cropRoi: Roi, aspectRatio: n
   const center = decodeLandmark(values, ROI_CENTER_INDEX, cropRoi, aspectRatio)
   const scalePoint = decodeLandmark(values, ROI_SCALE_INDEX, cropRoi, aspectRatio)
   const side = ROI_SCALE_FACTOR * Math.hypot((scalePoint.x - center.x) * aspectRatio, scalePoint.y - center.y)
+  const roi = { centerX: center.x * aspectRatio, centerY: center.y, side }
+  const zoomRoi = computeZoomRoi(landmarks, roi)
   return {
-    presence: side > 0 && Number.isFinite(side + output.presence) ? output.presence : 0,
+    presence: side > 0 && Number.isFinite(side + output.presence + (zoomRoi?.centerY ?? 0)) ? output.presence : 0,
     landmarks,
-    roi: { centerX: center.x * aspectRatio, centerY: center.y, side },
-    isUpright: isTorsoUpright(landmarks, aspectRatio),
+    roi,
+    zoomRoi,
+    isStanding: zoomRoi === null && isTorsoUpright(landmarks, aspectRatio),
   }
 }

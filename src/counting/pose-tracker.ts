@@ -29,7 +29,7 @@ interface Track {
   /** The crop's ROI, which follows `personRoi` with hysteresis. */
   heldRoi: Roi
   lastSeenMs: number
-  lastUprightMs: number
+  lastStandingMs: number
   /** Set when the next crop looks for another person instead of showing `heldRoi`. */
   probe: 'anchor' | 'center' | null
   continuity: ContinuityFilter
@@ -59,8 +59,8 @@ const MAX_USABLE_SIDE_RATIO = 1.3
 const SEARCH_RETRY_INTERVAL = 3
 /** How long the ROI is held over frames without the person, such as a blurred or occluded one. */
 const LOSS_TIMEOUT_MS = 200
-/** A body that stays horizontal this long is furniture, or is not about to jump. */
-const UPRIGHT_TIMEOUT_MS = 2000
+/** A body that does not stand for this long is a false detection, or is not about to jump. */
+const STANDING_TIMEOUT_MS = 2000
 
 export function createPoseTracker(aspectRatio: number, lane: Lane): PoseTracker {
   'worklet'
@@ -125,7 +125,7 @@ function startTrack(tracker: PoseTracker, roi: Roi, timestampMs: number): void {
     personRoi: roi,
     heldRoi: tracker.crop.roi,
     lastSeenMs: timestampMs,
-    lastUprightMs: timestampMs,
+    lastStandingMs: timestampMs,
     probe: null,
     continuity: createContinuityFilter(roi, timestampMs),
   }
@@ -140,7 +140,7 @@ function isPersonPresent(tracker: PoseTracker, { presence, roi }: PoseEstimate):
 
 function isConfident(estimate: PoseEstimate): boolean {
   'worklet'
-  return estimate.presence >= GATE_PRESENCE && estimate.isUpright
+  return estimate.presence >= GATE_PRESENCE && estimate.isStanding
 }
 
 function isCropUsable(cropRoi: Roi, personRoi: Roi): boolean {
@@ -167,7 +167,7 @@ function stepAcquisition(tracker: PoseTracker, acquisition: Acquisition, estimat
   }
   // The model's ROI is biased towards the crop, so it converges only without hysteresis.
   tracker.phase = acquisition
-  setNextRoi(tracker, estimate.roi)
+  setNextRoi(tracker, estimate.zoomRoi ?? estimate.roi)
   return []
 }
 
@@ -204,9 +204,9 @@ function planTrackCrop(tracker: PoseTracker, track: Track, timestampMs: number):
 function stepTrack(tracker: PoseTracker, track: Track, estimate: PoseEstimate, pose: PoseFrame): PoseFrame[] {
   'worklet'
   const { timestampMs } = pose
-  if (estimate.isUpright)
-    track.lastUprightMs = timestampMs
-  if (pose.landmarks === null || timestampMs - track.lastUprightMs > UPRIGHT_TIMEOUT_MS) {
+  if (estimate.isStanding)
+    track.lastStandingMs = timestampMs
+  if (pose.landmarks === null || timestampMs - track.lastStandingMs > STANDING_TIMEOUT_MS) {
     if (timestampMs - track.lastSeenMs > LOSS_TIMEOUT_MS)
       restartSearch(tracker)
     // Older poses cannot be reported after this one.
