@@ -38,6 +38,8 @@ const config: ExpoConfig = {
       NSHealthUpdateUsageDescription: 'Skipline saves your jump rope workouts and their calories to Health.',
     }],
     'react-native-health-connect',
+    './plugins/with-local-notifications-only',
+    ['expo-notifications', { icon: './src/assets/images/android-icon-monochrome.png', color: '#F97316' }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -70,7 +70,7 @@ export default antfu(
       'node/prefer-global/buffer': 'off',
       'ts/no-explicit-any': 'error',
       // Metro resolves bundled assets through require().
-      'ts/no-require-imports': ['error', { allow: ['\\.(png|svg|wav|m4a|mp4|tflite)$'] }],
+      'ts/no-require-imports': ['error', { allow: ['\\.(png|jpg|svg|wav|m4a|mp4|tflite)$'] }],
       'perfectionist/sort-imports': ['error', {
         type: 'natural',
         groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index'], 'side-effect', 'type'],

@@ -6,6 +6,7 @@ import { BillingSection } from '@dev/control-panel/billing-section'
 import { CameraSection } from '@dev/control-panel/camera-section'
 import { ControlPanel } from '@dev/control-panel/control-panel'
 import { HealthSection } from '@dev/control-panel/health-section'
+import { NotificationSection } from '@dev/control-panel/notification-section'
 import { PanelChoice } from '@dev/control-panel/panel-controls'
 import { PhoneSection } from '@dev/control-panel/phone-section'
 import { SeedSection } from '@dev/control-panel/seed-section'
@@ -32,6 +33,7 @@ export function PreviewPanel({ services, storage, clockDriver, cameraInput }: Om
       <HealthSection healthStore={services.healthStore} />
       <SeedSection />
       <BillingSection billing={services.billing} />
+      <NotificationSection services={services} />
     </ControlPanel>
   )
 }

@@ -7,9 +7,12 @@ import { createFakeHealthStore } from './fake-health-store'
 import { createStandInSoundPlayer, createStandInSpeech } from './stand-in-audio'
 import { createStandInFileSharing } from './stand-in-file-sharing'
 import { createStandInNetworkStatus } from './stand-in-network-status'
+import { createStandInNotifications } from './stand-in-notifications'
 import { createStandInAppActivity, createStandInKeepAwake, createStandInPhoneMotion } from './stand-in-phone'
+import { createStandInReminderScheduler } from './stand-in-reminder-scheduler'
 import { createStandInScreenOrientation } from './stand-in-screen-orientation'
 import { createStandInSystemSettings } from './stand-in-system-settings'
+import { StandInTimePicker } from './stand-in-time-picker'
 
 import type { AppServices } from '@/services/app-services'
 import type { KeyValueStorage } from '@/services/storage/key-value-storage'
@@ -39,12 +42,15 @@ export function createStandInServices({ storage, storeAccountStorage = createMem
     healthStore: createFakeHealthStore(),
     keepAwake: createStandInKeepAwake(),
     networkStatus,
+    notifications: createStandInNotifications(),
     poseCamera: createStandInCamera(clock),
     phoneMotion: createStandInPhoneMotion(clock),
     screenOrientation: createStandInScreenOrientation(),
+    reminderScheduler: createStandInReminderScheduler(),
     soundPlayer: createStandInSoundPlayer(),
     speech: createStandInSpeech(),
     storage,
     systemSettings: createStandInSystemSettings(),
+    timePicker: { View: StandInTimePicker },
   } satisfies AppServices
 }

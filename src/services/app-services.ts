@@ -5,13 +5,16 @@ import type { FileSharing } from './file-sharing/file-sharing'
 import type { HealthStore } from './health-store/health-store'
 import type { KeepAwake } from './keep-awake/keep-awake'
 import type { NetworkStatus } from './network-status/network-status'
+import type { Notifications } from './notifications/notifications'
 import type { PhoneMotion } from './phone-motion/phone-motion'
 import type { PoseCamera } from './pose-camera/pose-camera'
+import type { ReminderScheduler } from './reminders/reminder-scheduler'
 import type { ScreenOrientation } from './screen-orientation/screen-orientation'
 import type { SoundPlayer } from './sound/sound-player'
 import type { Speech } from './speech/speech'
 import type { KeyValueStorage } from './storage/key-value-storage'
 import type { SystemSettings } from './system-settings/system-settings'
+import type { TimePicker } from './time-picker/time-picker'
 
 /** Everything the app takes from the device. An entry point passes the implementations. */
 export interface AppServices {
@@ -24,11 +27,14 @@ export interface AppServices {
   healthStore: HealthStore
   keepAwake: KeepAwake
   networkStatus: NetworkStatus
+  notifications: Notifications
   poseCamera: PoseCamera
   phoneMotion: PhoneMotion
   screenOrientation: ScreenOrientation
+  reminderScheduler: ReminderScheduler
   soundPlayer: SoundPlayer
   speech: Speech
   storage: KeyValueStorage
   systemSettings: SystemSettings
+  timePicker: TimePicker
 }

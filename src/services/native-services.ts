@@ -11,11 +11,14 @@ import { appleHealthStore } from './health-store/apple-health-store'
 import { healthConnectStore } from './health-store/health-connect-store'
 import { nativeKeepAwake } from './keep-awake/native-keep-awake'
 import { createNativeNetworkStatus } from './network-status/native-network-status'
+import { createNativeNotifications } from './notifications/native-notifications'
 import { nativePhoneMotion } from './phone-motion/native-phone-motion'
 import { createNativePoseCamera } from './pose-camera/native-pose-camera'
+import { createNativeReminderScheduler } from './reminders/native-reminder-scheduler'
 import { nativeScreenOrientation } from './screen-orientation/native-screen-orientation'
 import { createNativeSoundPlayer } from './sound/native-sound-player'
 import { nativeSpeech } from './speech/native-speech'
+import { NativeTimePicker } from './time-picker/native-time-picker'
 
 import type { AppServices } from './app-services'
 
@@ -29,12 +32,15 @@ export function createNativeServices(): AppServices {
     healthStore: Platform.OS === 'ios' ? appleHealthStore : healthConnectStore,
     keepAwake: nativeKeepAwake,
     networkStatus: createNativeNetworkStatus(),
+    notifications: createNativeNotifications(),
     poseCamera: createNativePoseCamera(systemClock),
     phoneMotion: nativePhoneMotion,
     screenOrientation: nativeScreenOrientation,
+    reminderScheduler: createNativeReminderScheduler(),
     soundPlayer: createNativeSoundPlayer(systemClock),
     speech: nativeSpeech,
     storage: createMMKV({ id: 'skipline' }),
     systemSettings: { openAppSettings: openSettings },
+    timePicker: { View: NativeTimePicker },
   }
 }

@@ -5,16 +5,20 @@ import { intervalConfigSchema } from '@contracts/workout'
 import { createAchievementFactsStore } from './achievement-facts-store'
 import { createAchievementStore } from './achievement-store'
 import { createEntitlementStore } from './entitlement-store'
+import { createNotificationStore } from './notification-store'
 import { createOutboxStore } from './outbox-store'
 import { migrateStorage } from './persistence/migrate-storage'
 import { createPersistedStore } from './persistence/persisted-store'
+import { createPlanStore } from './plan-store'
 import { createDraftStore } from './session/draft-store'
 import { createWorkoutStore } from './workouts/workout-store'
 
 import type { AchievementStore } from './achievement-store'
 import type { EntitlementStore } from './entitlement-store'
+import type { NotificationStore } from './notification-store'
 import type { OutboxStore } from './outbox-store'
 import type { PersistedStore, ReadableStore } from './persistence/persisted-store'
+import type { PlanStore } from './plan-store'
 import type { DraftStore } from './session/draft-store'
 import type { WorkoutStore } from './workouts/workout-store'
 import type { StoredFacts } from '@/domain/achievements/achievement'
@@ -29,6 +33,8 @@ export interface AppStores {
   entitlement: EntitlementStore
   lastInterval: PersistedStore<IntervalConfig>
   outbox: OutboxStore
+  notifications: NotificationStore
+  plans: PlanStore
   profile: PersistedStore<Profile>
   workouts: WorkoutStore
 }
@@ -41,6 +47,8 @@ export function createAppStores({ clock, createId, storage }: Pick<AppServices, 
     entitlement: createEntitlementStore(storage, clock),
     lastInterval: createPersistedStore(storage, { key: 'lastInterval', schema: intervalConfigSchema, initialState: DEFAULT_INTERVAL_CONFIG }),
     outbox: createOutboxStore(storage),
+    notifications: createNotificationStore(),
+    plans: createPlanStore({ clock, createId, storage }),
     profile: createPersistedStore(storage, { key: 'profile', schema: profileSchema, initialState: createDefaultProfile(createId()) }),
     workouts: createWorkoutStore(storage, clock),
   }

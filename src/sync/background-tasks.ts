@@ -1,6 +1,8 @@
 import { startAchievementUnlocking } from './achievement-unlocking'
 import { startEntitlementRefresh } from './entitlement-refresh'
 import { startHealthSync } from './health-sync'
+import { startNotificationPermissionTask } from './notification-permission-task'
+import { startReminderTask } from './reminder-task'
 
 import type { AppContext, BackgroundTask } from './app-context'
 
@@ -8,6 +10,8 @@ const BACKGROUND_TASKS: BackgroundTask[] = [
   startHealthSync,
   startAchievementUnlocking,
   startEntitlementRefresh,
+  startNotificationPermissionTask,
+  startReminderTask,
 ]
 
 /** Returns the function that stops every task. */

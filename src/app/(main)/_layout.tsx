@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router'
 
+import { useNotificationTaps } from '@/hooks/use-notification-taps'
 import { useStackOptions } from '@/hooks/use-stack-options'
 
 import type { ReactNode } from 'react'
@@ -8,6 +9,7 @@ import type { ReactNode } from 'react'
 export const unstable_settings = { anchor: '(drawer)' }
 
 export default function MainLayout(): ReactNode {
+  useNotificationTaps()
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Screen name="(drawer)" />

@@ -16,4 +16,6 @@ export const DRAWER_ITEMS: DrawerItem[] = [
   { routeName: 'heatmap', label: 'Heatmap', icon: 'calendar-month-outline', section: 'Progress' },
   { routeName: 'achievements', label: 'Achievements', icon: 'trophy-outline', section: 'Progress' },
   { routeName: 'settings', label: 'Settings', icon: 'cog-outline', section: 'App' },
+  { routeName: 'skills', label: 'Skills', icon: 'jump-rope', section: 'Train' },
+  { routeName: 'plans', label: 'Plans', icon: 'target', section: 'Train' },
 ]

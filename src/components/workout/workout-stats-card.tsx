@@ -17,7 +17,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tile: { flexGrow: 1, flexBasis: '40%', padding: spacing.md, borderRadius: radius.md, backgroundColor: colors.surface2 },
 }))
 
-function StatTile({ value, label }: { value: string, label: string }): ReactNode {
+export function StatTile({ value, label }: { value: string, label: string }): ReactNode {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={useStyles().tile}>
       <AppText variant="heading">{value}</AppText>

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 
+import { selectActivePlan } from '@/domain/plans/plan-state'
 import { isCameraSource } from '@/domain/session/workout-config'
 import { useServices, useStores } from '@/hooks/use-app-context'
 import { startCheckpoints } from '@/stores/session/session-checkpoints'
@@ -33,7 +34,7 @@ function useSessionForeground(session: WorkoutSession): void {
 export function useWorkoutSession(config: WorkoutConfig, initialSource: JumpSource): WorkoutSession {
   const { clock, createId, keepAwake, phoneMotion } = useServices()
   const stores = useStores()
-  const [session] = useState(() => createWorkoutSession({ id: createId(), config, planId: null, source: initialSource, clock }))
+  const [session] = useState(() => createWorkoutSession({ id: createId(), config, planId: selectActivePlan(stores.plans.getState())?.id ?? null, source: initialSource, clock }))
   const isFinished = useStore(session, state => state.status === 'finished')
   const usesCamera = useStore(session, state => isCameraSource(state.source))
 

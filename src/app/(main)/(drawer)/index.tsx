@@ -3,6 +3,7 @@ import { FreeJumpCard } from '@/components/home/free-jump-card'
 import { HomeTileGrid } from '@/components/home/home-tile'
 import { IntervalTile } from '@/components/home/interval-tile'
 import { TodayCard } from '@/components/home/today-card'
+import { SkillTile } from '@/components/skills/skill-tile'
 import { Screen } from '@/components/ui/screen'
 import { useDraftRecovery } from '@/hooks/workout/use-draft-recovery'
 import { useStartWorkout } from '@/hooks/workout/use-start-workout'
@@ -19,6 +20,7 @@ export default function HomeScreen(): ReactNode {
       <FreeJumpCard onStart={() => void startWorkout({ mode: 'free' })} />
       <HomeTileGrid>
         <IntervalTile />
+        <SkillTile />
       </HomeTileGrid>
     </Screen>
   )
