@@ -10,6 +10,7 @@ import { deleteExpiredRows } from './database/expired-rows'
 import { registerDuelRoutes } from './duels/routes'
 import { registerGameServiceRoutes } from './game-service/routes'
 import { ApiError } from './http/api-error'
+import { drainConnectionsOnClose } from './http/connection-draining'
 import { sendError } from './http/error-handler'
 import { callUpstream } from './http/upstream'
 import { registerLeaderboardRoutes } from './leaderboards/routes'
@@ -73,10 +74,8 @@ export function buildServer(dependencies: ServerDependencies): Api {
   })
   api.addHook('onSend', async (_request, reply) => {
     reply.header('cache-control', 'no-store')
-    // During shutdown, a kept-alive connection would hold `close()` until its idle timeout.
-    if (!api.server.listening)
-      reply.header('connection', 'close')
   })
+  drainConnectionsOnClose(api)
 
   api.get('/health', { logLevel: 'warn' }, async () => {
     await callUpstream('the database', () => dependencies.database.execute(sql`select 1`))

@@ -1,3 +1,6 @@
+import { once } from 'node:events'
+import { connect } from 'node:net'
+
 import { Client } from 'pg'
 
 import { createApiClient } from '@dev/server/api-client'
@@ -93,6 +96,15 @@ it('finishes a request in progress on SIGTERM, then exits with code 0', async ()
   await waitUntil(() => entry.output.includes('server is stopping'))
   await releaseLock()
   expect([await outcome, await entry.exitCode]).toEqual([204, 0])
+})
+
+it('exits with code 0 on SIGTERM despite a connection that has sent nothing', async () => {
+  const apiUrl = await waitForApiUrl(spawnProduction())
+  await once(connect(Number(new URL(apiUrl).port), '127.0.0.1').resume(), 'connect')
+  // Connections are accepted in order, so a reply proves that the server holds the first one.
+  await createApiClient(apiUrl)('GET', '/health')
+  entry.child.kill('SIGTERM')
+  expect(await entry.exitCode).toBe(0)
 })
 
 it('counts a score once when it is killed mid-request and the app retries', async () => {
