@@ -41,8 +41,8 @@ function signPayload(payload, chain = trustedChain) {
 const signTransaction = (overrides = {}, chain = trustedChain) => signPayload({ ...TRANSACTION, ...overrides }, chain)
 
 class LoopbackApiClient extends AppStoreServerAPIClient {
-  makeFetchRequest(path, _query, method, body, headers) {
-    return fetch(mockApple.origin + path, { method, body, headers })
+  makeFetchRequest(path) {
+    return fetch(mockApple.origin + path)
   }
 }
 

@@ -9,7 +9,8 @@ export function setUpMockHttpServer() {
     const request = { method: incoming.method, url: incoming.url, headers: incoming.headers, body: await text(incoming) }
     mock.requests.push(request)
     const { status = 200, headers, json = {}, bytes } = mock.respond(request)
-    response.writeHead(status, headers).end(bytes ?? JSON.stringify(json))
+    // Without keep-alive, a slow test cannot reuse a connection just as its idle timeout closes it.
+    response.writeHead(status, { connection: 'close', ...headers }).end(bytes ?? JSON.stringify(json))
   })
   beforeAll(async () => {
     await once(server.listen(0, '127.0.0.1'), 'listening')
