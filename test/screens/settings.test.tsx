@@ -1,0 +1,72 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library'
+
+import { renderApp } from '@test/render-app'
+import { createWorkoutFixture } from '@test/workout-fixture'
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }))
+}
+
+function typeWeight(text) {
+  pressButton(/^Weight/)
+  fireEvent.changeText(screen.getByLabelText('Body weight'), text)
+}
+
+describe('Settings', () => {
+  it('fault 13: shows 233 lb after saving it', async () => {
+    await renderApp({ url: '/settings' })
+    fireEvent.press(screen.getByRole('radio', { name: 'Imperial (lb)' }))
+
+    typeWeight('233')
+    pressButton('Save')
+
+    expect(screen.getByText('233 lb')).toBeOnTheScreen()
+  })
+
+  it('shows the range beside an invalid weight', async () => {
+    await renderApp({ url: '/settings' })
+
+    typeWeight('700')
+    pressButton('Save')
+
+    expect(screen.getByText('Enter a weight from 20 to 300 kg.')).toBeOnTheScreen()
+  })
+
+  it('asks before it discards a typed weight', async () => {
+    await renderApp({ url: '/settings' })
+
+    typeWeight('70')
+    pressButton('Close')
+
+    expect(screen.getByText('Discard this change?')).toBeOnTheScreen()
+  })
+
+  it('shows a banner when the health permission is denied', async () => {
+    await renderApp({ url: '/settings', prepare: ({ services }) => services.healthStore.setAccessOutcome('denied') })
+
+    await act(async () => fireEvent(screen.getByLabelText('Save to Apple Health'), 'valueChange', true))
+
+    expect(screen.getByText('Health access is off')).toBeOnTheScreen()
+  })
+
+  it('reports a failed save', async () => {
+    const { services } = await renderApp({ url: '/settings' })
+    jest.spyOn(services.storage, 'set').mockImplementation(() => {
+      throw new Error('disk full')
+    })
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Dark' }))
+
+    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen()
+  })
+
+  it('deletes all data without tombstones and returns to Onboarding', async () => {
+    const { services } = await renderApp({ url: '/settings', prepare: ({ stores }) => stores.workouts.saveWorkout(createWorkoutFixture()) })
+
+    pressButton('Delete all data')
+    pressButton('Delete everything')
+
+    expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen()
+    expect(services.storage.getAllKeys().filter(key => /^(?:workout|tombstone|profile|outbox)/.test(key))).toEqual([])
+  })
+})
