@@ -1,3 +1,4 @@
+import { ProStatusCard } from '@/components/pro/pro-status-card'
 import { AboutSection } from '@/components/settings/about-section'
 import { AppearanceSection } from '@/components/settings/appearance-section'
 import { DataSection } from '@/components/settings/data-section'
@@ -11,6 +12,7 @@ import type { ReactNode } from 'react'
 export default function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings" leading="menu">
+      <ProStatusCard />
       <ProfileSection />
       <SoundSection />
       <HealthSection />
