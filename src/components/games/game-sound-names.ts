@@ -1,4 +1,4 @@
-/** The sound effects that games share. scripts/audio/ generates one file for each. */
+/** The sound effects that games share. scripts/generate-game-sounds.ts writes one file for each. */
 export const GAME_SOUND_NAMES = [
   'hop',
   'coin',

@@ -9,7 +9,7 @@ import type { Random } from '@/games/random'
 
 export const INVADER_TYPES = {
   scout: { health: 1, points: 50, radius: 28, descentPerSec: 34, swayDistance: 20, swayPeriodMs: 3400 },
-  darter: { health: 1, points: 80, radius: 22, descentPerSec: 54, swayDistance: 38, swayPeriodMs: 1700 },
+  darter: { health: 1, points: 80, radius: 26, descentPerSec: 54, swayDistance: 38, swayPeriodMs: 1700 },
   armoured: { health: 3, points: 150, radius: 34, descentPerSec: 26, swayDistance: 12, swayPeriodMs: 4200 },
   boss: { health: 50, points: 2000, radius: 70, descentPerSec: 7, swayDistance: 70, swayPeriodMs: 7000 },
 } satisfies Record<InvaderKind, unknown>

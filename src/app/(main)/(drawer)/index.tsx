@@ -1,5 +1,6 @@
 import { AchievementsButton } from '@/components/achievements/achievements-button'
 import { FreeJumpCard } from '@/components/home/free-jump-card'
+import { GamesTile } from '@/components/home/games-tile'
 import { HomeTileGrid } from '@/components/home/home-tile'
 import { IntervalTile } from '@/components/home/interval-tile'
 import { TodayCard } from '@/components/home/today-card'
@@ -21,6 +22,7 @@ export default function HomeScreen(): ReactNode {
       <HomeTileGrid>
         <IntervalTile />
         <SkillTile />
+        <GamesTile />
       </HomeTileGrid>
     </Screen>
   )

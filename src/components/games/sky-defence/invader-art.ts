@@ -5,7 +5,7 @@ import { INVADER_TYPES } from '@/games/sky-defence/sky-invaders'
 import type { Painter } from '@/components/games/scene/painter'
 import type { Invader, InvaderKind } from '@/games/sky-defence/sky-defence-state'
 
-export const INVADER_COLORS: Record<InvaderKind, string> = { scout: '#F472B6', darter: '#34D399', armoured: '#A78BFA', boss: '#FB4D6D' }
+export const INVADER_COLORS: Record<InvaderKind, string> = { scout: '#F472B6', darter: '#34D399', armoured: '#A78BFA', boss: '#FBBF24' }
 
 const GLASS_GRADIENT = createVerticalGradient(-26, 0, ['#E0F2FEE6', '#7DD3FC99'])
 const INK_COLOR = '#1E1038'
@@ -71,7 +71,7 @@ export function drawInvader(painter: Painter, invader: Invader, timeMs: number, 
   const lights = kind === 'armoured' ? LIGHTS.armoured.slice(0, invader.health) : LIGHTS[kind]
 
   painter.drawGlow(x, y + radius * 0.45, radius * 1.9, { color: INVADER_COLORS[kind], opacity: 0.6 })
-  painter.drawGroup({ x, y: y - 6 * hit, rotation: bankAngle }, () => {
+  painter.drawGroup({ x, y: y - 6 * hit, rotation: bankAngle, scale: kind === 'darter' ? 1.25 : 1 }, () => {
     painter.drawCached(`invader:${kind}`, () => HULL_DRAWERS[kind](painter))
     lights.forEach(([lightX, lightY], index) => {
       painter.drawCircle(lightX, lightY, 2.2 + radius / 30, { color: '#FEF9C3', opacity: 0.75 + 0.25 * oscillate(ambientMs, 700, -index / 4) })

@@ -123,7 +123,7 @@ function drawInvaders(painter: Painter, { state, timeMs, ambientMs }: Frame): vo
   for (const invader of state.invaders) {
     drawInvader(painter, invader, timeMs, ambientMs)
     if (invader.kind === 'boss')
-      drawMeter(painter, { x: invader.x, y: invader.y + 72, width: 130, fraction: invader.health / INVADER_TYPES.boss.health, color: '#FDE047' })
+      drawMeter(painter, { x: invader.x, y: invader.y + 72, width: 130, fraction: invader.health / INVADER_TYPES.boss.health, color: '#86EFAC' })
   }
 }
 
