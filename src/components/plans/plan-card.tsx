@@ -6,7 +6,7 @@ import { SwitchRow } from '@/components/ui/switch-row'
 import { formatQuantity } from '@/domain/format'
 import { formatWeekdays } from '@/domain/plans/plan'
 import { useStores } from '@/hooks/use-app-context'
-import { showToast } from '@/stores/toast-store'
+import { saveOrNotify } from '@/stores/save-or-notify'
 
 import type { Plan } from '@/domain/plans/plan'
 import type { ReactNode } from 'react'
@@ -14,16 +14,6 @@ import type { ReactNode } from 'react'
 export function PlanCard({ plan }: { plan: Plan }): ReactNode {
   const router = useRouter()
   const { plans } = useStores()
-
-  function setIsActive(isActive: boolean): void {
-    const activePlanId = isActive ? plan.id : null
-    try {
-      plans.setActivePlan(activePlanId)
-    }
-    catch {
-      showToast('Couldn’t save. Free up some storage and try again.', 'error')
-    }
-  }
 
   return (
     <ListCard>
@@ -40,7 +30,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
         subtitle={plan.reminderTime === null ? 'No reminder' : `Reminder at ${plan.reminderTime}`}
         label={`Activate ${plan.name}`}
         value={plan.active}
-        onValueChange={setIsActive}
+        onValueChange={isActive => void saveOrNotify(() => plans.setActivePlan(isActive ? plan.id : null))}
       />
     </ListCard>
   )

@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import { useFormState } from 'react-hook-form'
 
-import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { IconButton } from '@/components/ui/icon-button'
@@ -10,6 +9,7 @@ import { useStores } from '@/hooks/use-app-context'
 import { useGoBack } from '@/hooks/use-go-back'
 import { useLeaveGuard } from '@/hooks/use-leave-guard'
 import { usePlanForm } from '@/hooks/use-plan-form'
+import { saveOrNotify } from '@/stores/save-or-notify'
 import { showToast } from '@/stores/toast-store'
 
 import { PlanFormFields } from './plan-form-fields'
@@ -22,7 +22,9 @@ export function PlanEditor({ plan }: { plan?: Plan }): ReactNode {
   const { plans } = useStores()
   const goBack = useGoBack()
   const { form, suggestion } = usePlanForm(plan)
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control })
+  const { isDirty, isSubmitting } = useFormState({ control: form.control })
+  // Disables Save while the screen closes, so a second tap cannot create a second plan.
+  const [isCommitted, setIsCommitted] = useState(false)
   const [openDialog, setOpenDialog] = useState<'discard' | 'delete' | null>(null)
   const bypassGuard = useLeaveGuard(isDirty, () => setOpenDialog('discard'))
   const closeDialog = (): void => setOpenDialog(null)
@@ -33,35 +35,23 @@ export function PlanEditor({ plan }: { plan?: Plan }): ReactNode {
   }
 
   function commitChange(writeChange: () => void, successMessage: string): void {
-    try {
-      writeChange()
-      showToast(successMessage)
-      closeEditor()
-    }
-    catch {
-      closeDialog()
-      form.setError('root', { message: 'Couldn’t save. Free up some storage and try again.' })
-    }
+    if (!saveOrNotify(writeChange))
+      return closeDialog()
+    setIsCommitted(true)
+    showToast(successMessage)
+    closeEditor()
   }
 
   function savePlan(fields: PlanFields): void {
     commitChange(() => plan ? plans.updatePlan(plan.id, fields) : plans.createPlan(fields), 'Plan saved')
   }
 
-  const footer = (
-    <>
-      {errors.root?.message !== undefined && <Banner icon="alert-circle-outline" tint="rose" message={errors.root.message} />}
-      {/* Stays disabled while the screen closes, so a second tap cannot create a second plan. */}
-      <Button label="Save plan" disabled={isSubmitting || isSubmitSuccessful} onPress={() => void form.handleSubmit(savePlan)()} />
-    </>
-  )
-
   return (
     <Screen
       title={plan ? 'Edit plan' : 'New plan'}
       leading="back"
       trailing={plan && <IconButton icon="trash-can-outline" label="Delete plan" onPress={() => setOpenDialog('delete')} />}
-      footer={footer}
+      footer={<Button label="Save plan" disabled={isSubmitting || isCommitted} onPress={() => void form.handleSubmit(savePlan)()} />}
     >
       <PlanFormFields form={form} suggestion={suggestion} />
       <ConfirmDialog

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/domain/local-date'
+import type { GoalPeriod } from '@/domain/plans/plan-state'
 import type { WorkoutHistory } from '@/domain/workout-history'
 import type { WorkoutCategory, WorkoutStatistics } from '@/domain/workout-statistics'
 import type { AchievementUnlock } from '@contracts/achievement'
@@ -7,6 +8,7 @@ import type { WorkoutData } from '@contracts/workout'
 /** What rules read from the stores. `createAchievementFactsStore` keeps it current. */
 export interface StoredFacts {
   history: WorkoutHistory
+  goalPeriods: GoalPeriod[]
 }
 
 export interface AchievementFacts extends StoredFacts {

@@ -1,6 +1,7 @@
 import { GAMES, SOLO_GAME_IDS } from '@/domain/game-catalogue'
 
 import { countCompletedRounds, createDayJumpsRule, createDayRunRule, createMetricRule, createStartHourRule, createVarietyRule, createWeekendRule, createWorkoutRule } from './rules'
+import { createPlanRunRule, createSkillSetRule } from './training-rules'
 
 import type { AchievementDefinition } from './achievement'
 import type { WorkoutData } from '@contracts/workout'
@@ -81,6 +82,27 @@ export const ACHIEVEMENT_GROUPS = [
       { id: 'first-interval', title: 'On the clock', description: 'Save an interval workout.', icon: 'timer-outline', tier: 1, rule: createMetricRule('workoutCount', 1, 'mode:interval') },
       { id: 'interval-rounds-10', title: 'Ten rounds', description: 'Finish 10 rounds in one interval workout.', icon: 'boxing-glove', tier: 2, rule: createWorkoutRule(countCompletedRounds, 10, 'round') },
       { id: 'intervals-25', title: 'Clockwork', description: 'Save 25 interval workouts.', icon: 'cog', tier: 3, rule: createMetricRule('workoutCount', 25, 'mode:interval') },
+    ],
+  },
+  {
+    title: 'Skills',
+    color: 'lime',
+    achievements: [
+      { id: 'first-skill', title: 'New trick', description: 'Practise a skill.', icon: 'school', tier: 1, rule: createMetricRule('workoutCount', 1, 'mode:skill') },
+      { id: 'beginner-skills', title: 'Foundations', description: 'Practise all four beginner skills.', icon: 'stairs-up', tier: 1, rule: createSkillSetRule(1) },
+      { id: 'intermediate-skills', title: 'Fancy feet', description: 'Practise all four intermediate skills.', icon: 'shoe-sneaker', tier: 2, rule: createSkillSetRule(2) },
+      { id: 'double-under-streak-10', title: 'Seeing double', description: 'Do 10 jumps without a break while practising double unders.', icon: 'chevron-double-up', tier: 2, rule: createMetricRule('bestStreak', 10, 'skill:doubleUnder') },
+      { id: 'all-skills', title: 'Repertoire', description: 'Practise all twelve skills.', icon: 'star-four-points', tier: 3, rule: createSkillSetRule() },
+      { id: 'skill-jumps-10000', title: 'Drilled', description: 'Do 10,000 jumps while practising skills.', icon: 'whistle', tier: 3, rule: createMetricRule('jumpCount', 10_000, 'mode:skill') },
+    ],
+  },
+  {
+    title: 'Plans',
+    color: 'indigo',
+    achievements: [
+      { id: 'plan-run-1', title: 'On target', description: 'Meet your plan’s daily target.', icon: 'target', tier: 1, rule: createPlanRunRule(1) },
+      { id: 'plan-run-7', title: 'On a roll', description: 'Meet your plan 7 times running. Rest days don’t break the run.', icon: 'check-all', tier: 2, rule: createPlanRunRule(7) },
+      { id: 'plan-run-30', title: 'Habit made', description: 'Meet your plan 30 times running. Rest days don’t break the run.', icon: 'medal', tier: 3, rule: createPlanRunRule(30) },
     ],
   },
   {

@@ -41,18 +41,21 @@ export function computePlanWeek(input: PlanProgressInput): PlanDay[] {
 }
 
 /**
- * The met days up to `endDate` since the last day that was missed or had no plan.
- * Rest days and an unfinished today break no run. Counting stops at `maxDayCount`.
+ * The met days since the last day that was missed or had no plan. Rest days and an unfinished today break no run.
+ * With `lookBackDayCount`, it is the longest run that was unbroken that many days ago or later. Counting stops at `maxDayCount`.
  */
-export function countMetDayRun(input: PlanProgressInput, endDate: LocalDate = input.today, maxDayCount = Infinity): number {
-  let metDayCount = 0
-  // A run can span years, so this steps in UTC, where every day is DAY_MS long, and parses no text.
-  for (let timeMs = Date.parse(endDate); metDayCount < maxDayCount; timeMs -= DAY_MS) {
-    const { status } = computePlanDay(input, new Date(timeMs).toISOString().slice(0, 10))
-    if (status === 'missed' || status === 'noPlan')
+export function countMetDayRun(input: PlanProgressInput, { lookBackDayCount = 0, maxDayCount = Infinity } = {}): number {
+  // A run can span years, so this steps in UTC, where every day is DAY_MS long, without date-fns.
+  const todayMs = Date.parse(input.today)
+  let runDayCount = 0
+  let longestDayCount = 0
+  for (let dayOffset = 0; longestDayCount < maxDayCount; dayOffset++) {
+    const { status } = computePlanDay(input, new Date(todayMs - dayOffset * DAY_MS).toISOString().slice(0, 10))
+    const isBreak = status === 'missed' || status === 'noPlan'
+    if (isBreak && dayOffset >= lookBackDayCount)
       break
-    if (status === 'met')
-      metDayCount += 1
+    runDayCount = isBreak ? 0 : runDayCount + Number(status === 'met')
+    longestDayCount = Math.max(longestDayCount, runDayCount)
   }
-  return metDayCount
+  return longestDayCount
 }

@@ -6,6 +6,7 @@ import { TrendCard } from '@/components/history/trend-card'
 import { IconButton } from '@/components/ui/icon-button'
 import { Screen } from '@/components/ui/screen'
 import { StateView } from '@/components/ui/state-view'
+import { useActivePlan } from '@/hooks/use-active-plan'
 import { useExportHistory } from '@/hooks/use-export-history'
 import { useWorkoutHistory } from '@/hooks/use-workout-history'
 
@@ -13,6 +14,7 @@ import type { ReactNode } from 'react'
 
 export default function HistoryScreen(): ReactNode {
   const activeDates = useWorkoutHistory().listActiveDates()
+  const activePlan = useActivePlan()
   const exportHistory = useExportHistory()
 
   if (activeDates.length === 0) {
@@ -30,7 +32,7 @@ export default function HistoryScreen(): ReactNode {
 
   const header = (
     <>
-      <TrendCard />
+      <TrendCard dailyTarget={activePlan?.dailyTarget} />
       <RecentActivityCard />
     </>
   )
