@@ -10,7 +10,7 @@ const EXPLANATIONS: Record<SourcePermission, { icon: IconName, title: string, me
   camera: {
     icon: 'camera-off-outline',
     title: 'Camera access is off',
-    message: 'Skipline counts your jumps by watching you move. The video never leaves your phone. Allow the camera in Settings to carry on.',
+    message: 'Skipline counts your jumps by watching you move. The video never leaves your phone. You can allow the camera in Settings.',
   },
 }
 

@@ -3,6 +3,7 @@ import { useStore } from 'zustand'
 
 import { Banner } from '@/components/ui/banner'
 import { isCameraSource } from '@/domain/session/workout-config'
+import { useSpokenPrompt } from '@/hooks/use-speech'
 
 import { CountdownDisc } from './countdown-disc'
 import { FramingGuide } from './framing-guide'
@@ -24,15 +25,17 @@ const styles = StyleSheet.create({
  */
 export function SessionPrompt({ session, camera, children }: PropsWithChildren<{ session: WorkoutSession, camera: SessionCamera }>): ReactNode {
   const state = useStore(session)
+  const isFraming = state.status === 'framing'
+  const prompt = isFraming ? getFramingPrompt(state, session.config, camera.isStarting) : getInterruptionPrompt(state, session.config)
+
+  // With the rear camera the screen faces away from the user.
+  useSpokenPrompt(state.source === 'rearCam' && state.countdownSec === null ? prompt?.title : undefined)
 
   function renderContent(): ReactNode {
-    if (state.status === 'framing')
-      return <FramingGuide prompt={getFramingPrompt(state, session.config, camera.isStarting)} hasViewfinder={isCameraSource(state.source)} />
     if (state.countdownSec !== null)
       return <CountdownDisc countdownSec={state.countdownSec} />
-    const prompt = getInterruptionPrompt(state, session.config)
     if (prompt !== null)
-      return <PromptCard {...prompt} />
+      return isFraming ? <FramingGuide prompt={prompt} hasViewfinder={isCameraSource(state.source)} /> : <PromptCard {...prompt} />
     return children ?? (state.isFrameRateLow && (
       <View style={styles.notice}>
         <Banner icon="speedometer-slow" message="The camera is running slowly, so fast jumps may be missed. More light can help." />

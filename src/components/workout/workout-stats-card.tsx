@@ -14,7 +14,7 @@ const MIN_WHOLE_CALORIES = 10
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.md },
-  tile: { flexGrow: 1, flexBasis: '40%', padding: spacing.md, borderRadius: radius.md, backgroundColor: colors.surface2 },
+  tile: { flexGrow: 1, flexBasis: '40%', padding: spacing.md, paddingRight: spacing.xs, borderRadius: radius.md, backgroundColor: colors.surface2 },
 }))
 
 export function StatTile({ value, label }: { value: string, label: string }): ReactNode {

@@ -7,6 +7,7 @@ it.each([
   [null, { noseY: 0.4, ankleY: 0.79 }],
   ['noPerson', { presence: 0.49 }],
   ['tooClose', { noseY: 0.3, ankleY: 2 }],
+  ['tooClose', { noseY: -0.1, ankleY: 1.2 }],
   ['feetHidden', { ankleY: 1.1 }],
   ['headHidden', { noseY: 0 }],
   ['tooFar', { noseY: 0.4, ankleY: 0.7 }],

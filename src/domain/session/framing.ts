@@ -25,11 +25,12 @@ function assessBody(landmarks: Landmark[]): FramingIssue | null {
   const hipY = (landmarks[leftHip].y + landmarks[rightHip].y) / 2
   const ankleY = Math.max(landmarks[leftAnkle].y, landmarks[rightAnkle].y)
   const areFeetHidden = ankleY > 1 || Math.max(landmarks[leftAnkle].visibility, landmarks[rightAnkle].visibility) < MIN_ANKLE_VISIBILITY
-  if (hipY > 1)
+  const isHeadHidden = landmarks[nose].y < MIN_HEADROOM
+  if (hipY > 1 || (areFeetHidden && isHeadHidden))
     return 'tooClose'
   if (areFeetHidden)
     return 'feetHidden'
-  if (landmarks[nose].y < MIN_HEADROOM)
+  if (isHeadHidden)
     return 'headHidden'
   if (ankleY - landmarks[nose].y < MIN_BODY_HEIGHT)
     return 'tooFar'

@@ -1,5 +1,6 @@
 import { COUNTDOWN_MS, getClockMs, getElapsedMs, isPhoneCarried } from './session-state'
 import { getTimeLimitMs, isCameraSource, MODE_RULES } from './workout-config'
+import { appendPause } from './workout-timeline'
 
 import type { FinishReason, PauseReason, SessionState, SessionStatus } from './session-state'
 
@@ -40,7 +41,7 @@ export function pauseSession(state: SessionState, reason: PauseReason, atMs: num
   if (state.pauseReason === 'sourceLost')
     return
   if (state.status === 'running')
-    state.pauses.push({ startMs: getElapsedMs(state, atMs), endMs: Infinity })
+    appendPause(state.pauses, { startMs: getElapsedMs(state, atMs), endMs: Infinity })
   setStatus(state, 'paused', atMs)
   state.pauseReason = reason
 }

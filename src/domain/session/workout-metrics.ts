@@ -1,8 +1,8 @@
 import { PACE_BUCKET_SEC } from '@contracts/workout'
 
-import { isSameStreak, MAX_STREAK_GAP_MS, toClockMs } from './workout-timeline'
+import { isSameStreak, MAX_STREAK_GAP_MS } from './workout-timeline'
 
-import type { PauseSpan, WorkoutTimeline } from './workout-timeline'
+import type { WorkoutTimeline } from './workout-timeline'
 
 export const JUMP_ROPE_MET = 11.8
 export const DEFAULT_WEIGHT_KG = 70
@@ -56,13 +56,13 @@ function computeMedianJumpPeriodMs(jumpTimesMs: number[]): number {
  * Active time of a self-paced workout: the clock time between jumps at most 10 s apart.
  * N jumps span N - 1 periods, so the first jump of each run adds one median period.
  */
-export function computeJumpingMs(pauses: PauseSpan[], jumpTimesMs: number[]): number {
+export function computeJumpingMs(jumpTimesMs: number[], jumpClockTimesMs: number[]): number {
   const periodMs = computeMedianJumpPeriodMs(jumpTimesMs)
   return jumpTimesMs.reduce((jumpingMs, jumpMs, jumpIndex) => {
     const previousJumpMs = jumpTimesMs[jumpIndex - 1] ?? -Infinity
     return jumpMs - previousJumpMs > MAX_ACTIVE_GAP_MS
       ? jumpingMs + periodMs
-      : jumpingMs + toClockMs(pauses, jumpMs) - toClockMs(pauses, previousJumpMs)
+      : jumpingMs + jumpClockTimesMs[jumpIndex] - jumpClockTimesMs[jumpIndex - 1]
   }, 0)
 }
 

@@ -4,10 +4,10 @@ import { JUMP_SOURCES, timestampSchema } from '@contracts/workout'
 
 import { getTimeLimitMs, MODE_RULES, workoutConfigSchema } from './workout-config'
 import { computeAveragePace, computeCalories, computeJumpingMs, computePaceSeries, computeSpeedScore, computeStreakLengths } from './workout-metrics'
-import { computeWorkMs, findSegmentIndex, toClockMs } from './workout-timeline'
+import { appendPause, computeWorkMs, findSegmentIndex, toClockMs } from './workout-timeline'
 
 import type { WorkoutConfig } from './workout-config'
-import type { PauseSpan } from './workout-timeline'
+import type { TimelinePause } from './workout-timeline'
 import type { Workout } from '@/domain/workout'
 import type { GameResult } from '@contracts/workout'
 
@@ -42,18 +42,10 @@ function roundTo(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount))
 }
 
-/** Sorts `pauses` and trims their overlaps, so that no time is subtracted twice. */
-function normalisePauses(pauses: PauseSpan[]): PauseSpan[] {
-  let previousEndMs = 0
-  return [...pauses].sort((a, b) => a.startMs - b.startMs).map((pause) => {
-    const startMs = Math.max(pause.startMs, previousEndMs)
-    previousEndMs = Math.max(pause.endMs, startMs)
-    return { startMs, endMs: previousEndMs }
-  })
-}
-
 function measureRecording({ config, elapsedMs, ...recording }: WorkoutRecording) {
-  const pauses = normalisePauses(recording.pauses)
+  const pauses: TimelinePause[] = []
+  for (const span of [...recording.pauses].sort((a, b) => a.startMs - b.startMs))
+    appendPause(pauses, span)
   const timeline = { config, pauses }
   const durationMs = Math.min(toClockMs(pauses, elapsedMs), getTimeLimitMs(config))
   const jumpTimesMs = recording.jumpTimesMs
@@ -62,7 +54,7 @@ function measureRecording({ config, elapsedMs, ...recording }: WorkoutRecording)
   const jumpClockTimesMs = jumpTimesMs.map(jumpMs => toClockMs(pauses, jumpMs))
   const isSelfPaced = MODE_RULES[config.mode].startsOnFirstJump
   const workMs = config.mode === 'interval' ? computeWorkMs(config.intervalConfig, durationMs) : durationMs
-  const activeMs = isSelfPaced ? Math.min(computeJumpingMs(pauses, jumpTimesMs), durationMs) : workMs
+  const activeMs = isSelfPaced ? Math.min(computeJumpingMs(jumpTimesMs, jumpClockTimesMs), durationMs) : workMs
   const streakLengths = computeStreakLengths(timeline, jumpTimesMs)
   const durationSec = Math.floor(durationMs / 1000)
   return {

@@ -11,10 +11,15 @@ export interface PauseSpan {
   endMs: number
 }
 
+export interface TimelinePause extends PauseSpan {
+  /** The clock time throughout the pause. */
+  clockMs: number
+}
+
 export interface WorkoutTimeline {
   config: WorkoutConfig
   /** Ascending, without overlap. */
-  pauses: PauseSpan[]
+  pauses: TimelinePause[]
 }
 
 export interface IntervalPhase {
@@ -24,8 +29,32 @@ export interface IntervalPhase {
   remainingMs: number
 }
 
-export function toClockMs(pauses: PauseSpan[], elapsedMs: number): number {
-  return pauses.reduce((clockMs, pause) => clockMs - Math.max(0, Math.min(pause.endMs, elapsedMs) - pause.startMs), elapsedMs)
+/** A binary search: it runs for every jump of a workout, which can have hundreds of pauses. */
+function countPausesBefore(pauses: PauseSpan[], elapsedMs: number): number {
+  let lowIndex = 0
+  let highIndex = pauses.length
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1
+    if (pauses[middleIndex].startMs < elapsedMs)
+      lowIndex = middleIndex + 1
+    else
+      highIndex = middleIndex
+  }
+  return lowIndex
+}
+
+export function toClockMs(pauses: TimelinePause[], elapsedMs: number): number {
+  const pauseCount = countPausesBefore(pauses, elapsedMs)
+  if (pauseCount === 0)
+    return elapsedMs
+  const { clockMs, endMs } = pauses[pauseCount - 1]
+  return clockMs + Math.max(0, elapsedMs - endMs)
+}
+
+/** Trims any overlap with the previous pause, so that no time is subtracted twice. */
+export function appendPause(pauses: TimelinePause[], span: PauseSpan): void {
+  const startMs = Math.max(span.startMs, pauses.at(-1)?.endMs ?? 0)
+  pauses.push({ startMs, endMs: Math.max(span.endMs, startMs), clockMs: toClockMs(pauses, startMs) })
 }
 
 /** A `clockMs` at or past the end gives the last phase with no time remaining. */
@@ -52,13 +81,13 @@ export function computeWorkMs({ workSec, restSec }: IntervalConfig, clockMs: num
  * they are in the same segment, or `null` when `elapsedMs` is in a pause or a rest.
  */
 export function findSegmentIndex({ config, pauses }: WorkoutTimeline, elapsedMs: number): number | null {
-  const startedPauses = pauses.filter(pause => pause.startMs < elapsedMs)
-  if (startedPauses.some(pause => elapsedMs < pause.endMs))
+  const pauseCount = countPausesBefore(pauses, elapsedMs)
+  if (pauseCount > 0 && elapsedMs < pauses[pauseCount - 1].endMs)
     return null
   if (config.mode !== 'interval' || config.intervalConfig.restSec === 0)
-    return startedPauses.length
+    return pauseCount
   const phase = getIntervalPhase(config.intervalConfig, toClockMs(pauses, elapsedMs))
-  return phase.kind === 'rest' ? null : startedPauses.length + phase.round
+  return phase.kind === 'rest' ? null : pauseCount + phase.round
 }
 
 export function isSameStreak(timeline: WorkoutTimeline, previousJumpMs: number, jumpMs: number): boolean {

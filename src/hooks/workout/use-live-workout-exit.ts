@@ -36,8 +36,7 @@ export function useLiveWorkoutExit(session: WorkoutSession): LiveWorkoutExit {
   const [isAsking, setIsAsking] = useState(false)
 
   function askToLeave(): void {
-    if (session.getState().hasStarted)
-      session.pause('user')
+    session.pause('user')
     setIsAsking(true)
   }
 

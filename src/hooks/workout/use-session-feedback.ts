@@ -2,8 +2,9 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics'
 import { useEffect, useEffectEvent } from 'react'
 
 import { findSoundCue, findSpokenCount } from '@/domain/session/session-cues'
-import { useServices, useStores } from '@/hooks/use-app-context'
-import { getSoundVolume, useSoundEffects } from '@/hooks/use-sound-effects'
+import { useStores } from '@/hooks/use-app-context'
+import { useSoundEffects } from '@/hooks/use-sound-effects'
+import { useSpeech } from '@/hooks/use-speech'
 
 import type { SoundCue } from '@/domain/session/session-cues'
 import type { SessionSnapshot } from '@/domain/session/session-snapshot'
@@ -20,16 +21,14 @@ const CUE_ASSETS: Record<SoundCue, SoundAsset> = {
 
 /** Beeps, a haptic per jump and the spoken count. Games have their own ending sound and no spoken count. */
 export function useSessionFeedback(session: WorkoutSession): void {
-  const { speech } = useServices()
+  const speak = useSpeech()
   const stores = useStores()
   const playCue = useSoundEffects(CUE_ASSETS)
   const isGame = 'gameId' in session.config
 
   function speakCount(spokenCount: number | null): void {
-    const profile = stores.profile.getState()
-    const volume = getSoundVolume(profile)
-    if (spokenCount !== null && profile.spokenCountOn && volume > 0 && !isGame)
-      speech.speak(String(spokenCount), volume)
+    if (spokenCount !== null && stores.profile.getState().spokenCountOn && !isGame)
+      speak(String(spokenCount))
   }
 
   const handleChange = useEffectEvent((state: SessionSnapshot, previousState: SessionSnapshot) => {

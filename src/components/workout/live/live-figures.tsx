@@ -11,6 +11,9 @@ import type { SessionSnapshot } from '@/domain/session/session-snapshot'
 import type { ReactNode } from 'react'
 
 const MAX_COUNT_FONT_SIZE = 148
+const MAX_FIGURE_FONT_SIZE = 38
+/** The width of `10:00`, so that the three figures keep one size. */
+const FIGURE_WIDTH_EM = 2.9
 /** On a short screen the count gives way, so that a prompt fits beneath it. */
 const MAX_COUNT_HEIGHT_FRACTION = 0.19
 
@@ -24,7 +27,7 @@ const styles = StyleSheet.create({
 function Figure({ value, label, maxWidth }: { value: string, label: string, maxWidth: number }): ReactNode {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.figure}>
-      <Numeral text={value} maxFontSize={38} maxWidth={maxWidth} />
+      <Numeral text={value} maxFontSize={Math.min(MAX_FIGURE_FONT_SIZE, Math.round(maxWidth / FIGURE_WIDTH_EM))} maxWidth={maxWidth} />
       <AppText variant="smallStrong" align="center" allowFontScaling={false} style={styles.label}>{label}</AppText>
     </View>
   )

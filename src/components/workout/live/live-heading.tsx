@@ -35,8 +35,10 @@ export function LiveHeading({ state, config, onClose }: { state: SessionSnapshot
     <View style={styles.header}>
       <IconButton icon="close" label="Close" onPress={onClose} />
       <View style={styles.titles}>
-        <AppText role="heading" variant="bodyStrong" {...textProps}>{`${getWorkoutTitle(config)} · ${SOURCE_OPTIONS[state.source].title}`}</AppText>
-        <AppText variant="caption" style={styles.subtitle} {...textProps}>{describeWorkoutConfig(config)}</AppText>
+        <AppText role="heading" variant="bodyStrong" {...textProps}>{getWorkoutTitle(config)}</AppText>
+        <AppText variant="caption" style={styles.subtitle} {...textProps} numberOfLines={2}>
+          {`${SOURCE_OPTIONS[state.source].title} · ${describeWorkoutConfig(config)}`}
+        </AppText>
       </View>
     </View>
   )

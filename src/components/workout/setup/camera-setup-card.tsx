@@ -31,7 +31,7 @@ export function CameraSetupCard(): ReactNode {
   return (
     <Card>
       <View style={styles.scene}>
-        <Svg width={SCENE_WIDTH} height={SCENE_HEIGHT} style={{ position: 'absolute' }} aria-hidden>
+        <Svg width={SCENE_WIDTH} height={SCENE_HEIGHT} aria-hidden>
           <Defs>
             <LinearGradient id="field-of-view" x1="0" y1="0" x2="1" y2="0">
               <Stop offset="0" stopColor={colors.accent} stopOpacity={0.4} />
@@ -55,7 +55,7 @@ export function CameraSetupCard(): ReactNode {
       </View>
       <View style={styles.privacy}>
         <Icon name="shield-check-outline" size={18} color={colors.success} />
-        <AppText variant="caption" color="textSecondary" style={styles.privacyText}>Video is never recorded and never leaves your phone.</AppText>
+        <AppText variant="caption" color="textSecondary" style={styles.privacyText}>Video never leaves your phone.</AppText>
       </View>
     </Card>
   )

@@ -2,6 +2,7 @@ import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { Card } from '@/components/ui/card'
+import { IconBadge } from '@/components/ui/icon-badge'
 import { formatDuration } from '@/domain/format'
 import { computeIntervalDurationSec } from '@/domain/session/workout-config'
 import { darkColors } from '@/theme/colors'
@@ -17,6 +18,9 @@ const MAX_SPACED_ROUND_COUNT = 16
 
 // The colours are those of Live Workout's phase banner.
 const useStyles = createThemedStyles(() => ({
+  // The fields beneath must not move when typing makes the form invalid for a moment.
+  card: { minHeight: 162 },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   swatch: { width: 10, height: 10, borderRadius: radius.pill },
@@ -30,12 +34,20 @@ const useStyles = createThemedStyles(() => ({
 /** The total time, and one work bar and one rest bar per round. `config` is `undefined` while the form is invalid. */
 export function IntervalTimelineCard({ config }: { config: IntervalConfig | undefined }): ReactNode {
   const styles = useStyles()
-  const { workSec, restSec, rounds } = config ?? { workSec: 0, restSec: 0, rounds: 0 }
+  if (config === undefined) {
+    return (
+      <Card style={[styles.card, styles.placeholder]}>
+        <IconBadge icon="timer-outline" tint="sky" />
+        <AppText variant="small" color="textSecondary" align="center">Check the numbers below to see your timeline.</AppText>
+      </Card>
+    )
+  }
+  const { workSec, restSec, rounds } = config
   const gap = rounds > MAX_SPACED_ROUND_COUNT ? 0.5 : 3
-  const totalText = config ? formatDuration(computeIntervalDurationSec(config)) : '–:––'
+  const totalText = formatDuration(computeIntervalDurationSec(config))
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
         <View accessible aria-label={`Total time: ${totalText}`}>
           <AppText variant="display" isTabular>{totalText}</AppText>

@@ -1,0 +1,30 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library'
+
+import { renderApp } from './render-app'
+
+import type { StandInServices } from '@dev/stand-ins/stand-in-services'
+
+const JUMP_PERIOD_MS = 500
+const JUMP_OVERHEAD_MS = 1000
+
+export function allowCamera({ services }: { services: StandInServices }): void {
+  services.poseCamera.setPermissionStatus('granted')
+}
+
+/** Also waits for what the press starts, such as a permission request. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })))
+}
+
+/** Live Workout, one second after its camera has started. `query` holds the route's parameters. */
+export async function renderLiveWorkout(query = 'source=frontCam') {
+  const app = await renderApp({ url: `/workout/live?${query}`, prepare: allowCamera })
+  await app.advanceClock(1000)
+  return {
+    ...app,
+    async performJumps(jumpCount: number): Promise<void> {
+      app.services.poseCamera.jump(jumpCount)
+      await app.advanceClock(jumpCount * JUMP_PERIOD_MS + JUMP_OVERHEAD_MS)
+    },
+  }
+}
