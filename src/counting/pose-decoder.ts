@@ -81,8 +81,9 @@ export function decodePose(output: PoseModelOutput, cropRoi: Roi, aspectRatio: n
   const side = ROI_SCALE_FACTOR * Math.hypot((scalePoint.x - center.x) * aspectRatio, scalePoint.y - center.y)
   const roi = { centerX: center.x * aspectRatio, centerY: center.y, side }
   const zoomRoi = computeZoomRoi(landmarks, roi)
+  const isValid = side > 0 && Number.isFinite(landmarks.reduce((sum, { x, y }) => sum + x + y, side + output.presence))
   return {
-    presence: side > 0 && Number.isFinite(side + output.presence + (zoomRoi?.centerY ?? 0)) ? output.presence : 0,
+    presence: isValid ? output.presence : 0,
     landmarks,
     roi,
     zoomRoi,

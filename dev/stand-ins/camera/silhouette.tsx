@@ -52,7 +52,7 @@ interface SilhouetteProps {
 
 export function Silhouette({ poses, playerIndex, viewSize }: SilhouetteProps) {
   const path = useDerivedValue(() => {
-    const pose = projectPose(poses.get()[playerIndex], viewSize, 'cover')
+    const pose = projectPose(poses.get()[playerIndex], viewSize)
     return pose === null || pose.torsoLength === 0 ? EMPTY_PATH : buildBodyPath(pose)
   })
   return (

@@ -1,28 +1,25 @@
-import { Canvas, Circle, Group, Path } from '@shopify/react-native-skia'
+import { Canvas, Group, Path } from '@shopify/react-native-skia'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDerivedValue } from 'react-native-reanimated'
 
-import { LANDMARK_INDEX } from '@/counting/pose-frame'
+import { palette } from '@/theme/colors'
 
 import { FloorRing } from './floor-ring'
 import { buildBonesPath, buildJointsPath, projectPose } from './skeleton-geometry'
 
-import type { FrameFit, ProjectedPose, Size } from './skeleton-geometry'
+import type { Size } from './skeleton-geometry'
 import type { PoseFrame } from '@/counting/pose-frame'
 import type { DerivedValue, SharedValue } from 'react-native-reanimated'
 
 export interface PoseSkeletonProps {
   /** From `usePoseValues`. */
   poses: SharedValue<PoseFrame[]>
-  /** One colour per player, left to right. */
-  colors?: string[]
-  /** `cover` (the default) lies on the camera preview; `contain` suits a small inset without one. */
-  fit?: FrameFit
 }
 
-const DEFAULT_COLORS = ['#FB923C', '#38BDF8']
-const HIGHLIGHT_COLOR = '#FFFFFF'
+/** Left to right. */
+const PLAYER_COLORS = [palette.orange[400], '#38BDF8']
+const HIGHLIGHT_COLOR = palette.white
 /** Bone width per torso length, and its limits in points. */
 const BONE_WIDTH_RATIO = 0.04
 const MIN_BONE_WIDTH = 1.5
@@ -35,8 +32,6 @@ const BONE_LAYERS = [
   { widthScale: 1, opacity: 1 },
 ]
 const JOINT_WIDTH_SCALE = 2.1
-/** In torso lengths. */
-const HEAD_RADIUS = 0.19
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
@@ -56,26 +51,15 @@ function Stroke({ path, boneWidth, widthScale, color, opacity }: StrokeProps) {
   return <Path path={path} style="stroke" strokeCap="round" strokeWidth={strokeWidth} color={color} opacity={opacity} />
 }
 
-/** Without a preview there is no face, so an inset needs a head to read as a person. */
-function Head({ pose, color }: { pose: DerivedValue<ProjectedPose | null>, color: string }) {
-  const center = useDerivedValue(() => {
-    const { x, y } = pose.get()?.points[LANDMARK_INDEX.nose] ?? { x: 0, y: 0 }
-    return { x, y }
-  })
-  const radius = useDerivedValue(() => (pose.get()?.torsoLength ?? 0) * HEAD_RADIUS)
-  return <Circle c={center} r={radius} color={color} />
-}
-
 interface PlayerSkeletonProps {
   poses: SharedValue<PoseFrame[]>
   playerIndex: number
   color: string
   viewSize: Size
-  fit: FrameFit
 }
 
-function PlayerSkeleton({ poses, playerIndex, color, viewSize, fit }: PlayerSkeletonProps) {
-  const pose = useDerivedValue(() => projectPose(poses.get()[playerIndex], viewSize, fit))
+function PlayerSkeleton({ poses, playerIndex, color, viewSize }: PlayerSkeletonProps) {
+  const pose = useDerivedValue(() => projectPose(poses.get()[playerIndex], viewSize))
   const bonesPath = useDerivedValue(() => buildBonesPath(pose.get()))
   const jointsPath = useDerivedValue(() => buildJointsPath(pose.get()))
   const boneWidth = useDerivedValue(() =>
@@ -86,13 +70,12 @@ function PlayerSkeleton({ poses, playerIndex, color, viewSize, fit }: PlayerSkel
       {BONE_LAYERS.map(layer => <Stroke key={layer.widthScale} path={bonesPath} boneWidth={boneWidth} color={color} {...layer} />)}
       <Stroke path={bonesPath} boneWidth={boneWidth} widthScale={0.45} color={HIGHLIGHT_COLOR} opacity={0.45} />
       <Stroke path={jointsPath} boneWidth={boneWidth} widthScale={JOINT_WIDTH_SCALE} color={HIGHLIGHT_COLOR} opacity={1} />
-      {fit === 'contain' && <Head pose={pose} color={color} />}
     </Group>
   )
 }
 
-/** Fills its parent and draws each tracked player on the UI thread, with no React render per frame. */
-export function PoseSkeleton({ poses, colors = DEFAULT_COLORS, fit = 'cover' }: PoseSkeletonProps) {
+/** Lies over a camera view of any size and draws each tracked player on the UI thread, with no React render per frame. */
+export function PoseSkeleton({ poses }: PoseSkeletonProps) {
   const [viewSize, setViewSize] = useState<Size>({ width: 0, height: 0 })
   return (
     <View
@@ -102,8 +85,8 @@ export function PoseSkeleton({ poses, colors = DEFAULT_COLORS, fit = 'cover' }: 
       onLayout={({ nativeEvent: { layout } }) => setViewSize({ width: layout.width, height: layout.height })}
     >
       <Canvas style={styles.canvas}>
-        {colors.map((color, index) => (
-          <PlayerSkeleton key={color} poses={poses} playerIndex={index} color={color} viewSize={viewSize} fit={fit} />
+        {PLAYER_COLORS.map((color, index) => (
+          <PlayerSkeleton key={color} poses={poses} playerIndex={index} color={color} viewSize={viewSize} />
         ))}
       </Canvas>
     </View>

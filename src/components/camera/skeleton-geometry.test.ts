@@ -7,7 +7,7 @@ import { BONES, buildBonesPath, EMPTY_PATH, getFootPoint, projectPose } from './
 const PHONE_SIZE = { width: 390, height: 844 }
 
 function projectJumper(options) {
-  return projectPose(createSyntheticJumper(options).sampleFrame(0), PHONE_SIZE, 'cover')
+  return projectPose(createSyntheticJumper(options).sampleFrame(0), PHONE_SIZE)
 }
 
 function countLines(path) {
@@ -16,13 +16,12 @@ function countLines(path) {
 
 describe('projectPose', () => {
   it.each([
-    ['cover cuts the sides of a wider frame', 'cover', 2, { x: -150, y: 0 }],
-    ['cover cuts the top and bottom of a narrower frame', 'cover', 0.25, { x: 0, y: -100 }],
-    ['contain centres the whole frame', 'contain', 2, { x: 0, y: 75 }],
-  ])('%s', (_, fit, aspectRatio, expectedTopLeft) => {
+    ['cuts the sides of a wider frame', 2, { x: -150, y: 0 }],
+    ['cuts the top and bottom of a narrower frame', 0.25, { x: 0, y: -100 }],
+  ])('%s', (_, aspectRatio, expectedTopLeft) => {
     const landmarks = Array.from({ length: LANDMARK_COUNT }, () => ({ x: 0, y: 0, visibility: 1 }))
 
-    expect(projectPose({ aspectRatio, landmarks }, { width: 100, height: 200 }, fit).points[0]).toMatchObject(expectedTopLeft)
+    expect(projectPose({ aspectRatio, landmarks }, { width: 100, height: 200 }).points[0]).toMatchObject(expectedTopLeft)
   })
 })
 
@@ -40,6 +39,6 @@ describe('skeleton paths', () => {
   })
 
   it('draws nothing without a person', () => {
-    expect(buildBonesPath(projectPose({ aspectRatio: 1, landmarks: null }, PHONE_SIZE, 'cover'))).toBe(EMPTY_PATH)
+    expect(buildBonesPath(projectPose({ aspectRatio: 1, landmarks: null }, PHONE_SIZE))).toBe(EMPTY_PATH)
   })
 })

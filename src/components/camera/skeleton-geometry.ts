@@ -12,9 +12,6 @@ export interface Point {
   y: number
 }
 
-/** `cover` matches the camera preview; `contain` shows the whole frame. */
-export type FrameFit = 'cover' | 'contain'
-
 /** A pose in view coordinates, in the order of `LANDMARK_INDEX`. */
 export interface ProjectedPose {
   points: Landmark[]
@@ -47,13 +44,12 @@ export function getMidpoint(a: Point, b: Point): Point {
   return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 }
 }
 
-/** Landmarks are already upright and mirrored like the preview, so only its scaling remains to apply. */
-export function projectPose(pose: PoseFrame | undefined, viewSize: Size, fit: FrameFit): ProjectedPose | null {
+/** Landmarks are already upright and mirrored like the preview, so only its cover scaling remains to apply. */
+export function projectPose(pose: PoseFrame | undefined, viewSize: Size): ProjectedPose | null {
   'worklet'
   if (!pose?.landmarks)
     return null
-  const fullWidthHeight = viewSize.width / pose.aspectRatio
-  const frameHeight = fit === 'cover' ? Math.max(viewSize.height, fullWidthHeight) : Math.min(viewSize.height, fullWidthHeight)
+  const frameHeight = Math.max(viewSize.height, viewSize.width / pose.aspectRatio)
   const points = pose.landmarks.map(({ x, y, visibility }) => ({
     x: viewSize.width / 2 + (x - 0.5) * frameHeight * pose.aspectRatio,
     y: viewSize.height / 2 + (y - 0.5) * frameHeight,
@@ -65,7 +61,7 @@ export function projectPose(pose: PoseFrame | undefined, viewSize: Size, fit: Fr
 }
 
 /** SVG path data for a line. With round caps, a line from a point to itself is a dot. */
-export function formatLine(from: Point, to: Point): string {
+function formatLine(from: Point, to: Point): string {
   'worklet'
   return `M${from.x.toFixed(1)} ${from.y.toFixed(1)}L${to.x.toFixed(1)} ${to.y.toFixed(1)}`
 }

@@ -111,7 +111,7 @@ describe('a mirrored front camera whose sensor is rotated 90 degrees', () => {
     const rig = createCameraRig({ people: [person], ...sensor })
     rig.captureFor(1000)
 
-    const { points } = projectPose(rig.getPose(), { width: 390, height: 800 }, 'cover')
+    const { points } = projectPose(rig.getPose(), { width: 390, height: 800 })
 
     // The 9:16 frame covers the view at 450×800, with 30 points cut from each side.
     const expectedNose = person.sampleFrame(1000).landmarks[LANDMARK_INDEX.nose]
