@@ -1,4 +1,5 @@
 import { addDays, formatISO, parseISO, startOfISOWeek } from 'date-fns'
+import { millisecondsInDay } from 'date-fns/constants'
 
 /** A calendar day, `yyyy-MM-dd`. Sorts correctly as text. */
 export type LocalDate = string
@@ -11,6 +12,15 @@ export function toLocalDate(time: number | Date): LocalDate {
 /** `yyyy-MM` */
 export function toLocalMonth(localDate: LocalDate): string {
   return localDate.slice(0, 'yyyy-MM'.length)
+}
+
+/** Days since 1970-01-01, for walks over many days: arithmetic on it is far cheaper than `addLocalDays`. */
+export function toDayNumber(localDate: LocalDate): number {
+  return Date.parse(localDate) / millisecondsInDay
+}
+
+export function fromDayNumber(dayNumber: number): LocalDate {
+  return new Date(dayNumber * millisecondsInDay).toISOString().slice(0, 'yyyy-MM-dd'.length)
 }
 
 export function addLocalDays(localDate: LocalDate, dayCount: number): LocalDate {

@@ -1,4 +1,4 @@
-import { addLocalDays } from '@/domain/local-date'
+import { fromDayNumber, toDayNumber } from '@/domain/local-date'
 import { computeStatisticsTable, EMPTY_STATISTICS, mergeStatistics, mergeStatisticsTables } from '@/domain/workout-statistics'
 
 import type { HistorySnapshot } from './achievement'
@@ -7,10 +7,11 @@ import type { Workout } from '@/domain/workout'
 import type { StatisticsPeriod, WorkoutHistory } from '@/domain/workout-history'
 import type { WorkoutCategory, WorkoutStatistics } from '@/domain/workout-statistics'
 
-/** Snapshots of one `WorkoutHistory`. It reads each day's workouts at most once. */
+/** Snapshots of one `WorkoutHistory`. It reads each day at most once. */
 export interface HistoryTimeline {
   /** Oldest first. */
   listActiveDates: () => LocalDate[]
+  getDayStatistics: (dayNumber: number) => WorkoutStatistics
   getSnapshotAfterDay: (localDate: LocalDate) => HistorySnapshot
   /** Oldest first. */
   listSnapshotsAfterWorkouts: (localDate: LocalDate) => { workout: Workout, snapshot: HistorySnapshot }[]
@@ -32,6 +33,7 @@ function listPeriodsBefore(localDate: LocalDate, firstYear: number): StatisticsP
 
 export function createHistoryTimeline(history: WorkoutHistory): HistoryTimeline {
   const workoutsByDate = new Map<LocalDate, Workout[]>()
+  const statisticsByDayNumber = new Map<number, WorkoutStatistics>()
   let activeDates: LocalDate[] | undefined
 
   function listActiveDates(): LocalDate[] {
@@ -45,11 +47,21 @@ export function createHistoryTimeline(history: WorkoutHistory): HistoryTimeline 
     return workouts
   }
 
+  function getDayStatistics(dayNumber: number): WorkoutStatistics {
+    let statistics = statisticsByDayNumber.get(dayNumber)
+    if (statistics === undefined) {
+      statistics = history.getStatistics(fromDayNumber(dayNumber))
+      statisticsByDayNumber.set(dayNumber, statistics)
+    }
+    return statistics
+  }
+
   function createSnapshot(localDate: LocalDate, getLastDay: (category: WorkoutCategory) => WorkoutStatistics, listLastWorkouts: () => Workout[]): HistorySnapshot {
+    const dayNumber = toDayNumber(localDate)
     return {
       localDate,
       listWorkouts: listLastWorkouts,
-      getDayStatistics: dayIndex => dayIndex === 0 ? getLastDay('all') : history.getStatistics(addLocalDays(localDate, -dayIndex)),
+      getDayStatistics: dayIndex => dayIndex === 0 ? getLastDay('all') : getDayStatistics(dayNumber - dayIndex),
       getTotals(category = 'all') {
         const firstYear = Number.parseInt(listActiveDates()[0] ?? localDate, 10)
         return listPeriodsBefore(localDate, firstYear).map(period => history.getStatistics(period, category)).reduce(mergeStatistics, getLastDay(category))
@@ -59,6 +71,7 @@ export function createHistoryTimeline(history: WorkoutHistory): HistoryTimeline 
 
   return {
     listActiveDates,
+    getDayStatistics,
     getSnapshotAfterDay: localDate => createSnapshot(localDate, category => history.getStatistics(localDate, category), () => listWorkouts(localDate)),
     listSnapshotsAfterWorkouts: localDate => listWorkouts(localDate).map((workout, index, workouts) => {
       const earlierWorkouts = workouts.slice(0, index + 1)

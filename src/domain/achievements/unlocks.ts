@@ -1,4 +1,4 @@
-import { addLocalDays, toLocalDate } from '@/domain/local-date'
+import { fromDayNumber, toDayNumber, toLocalDate } from '@/domain/local-date'
 import { shouldReplaceAchievement } from '@contracts/sync'
 
 import { ACHIEVEMENTS } from './catalogue'
@@ -15,8 +15,9 @@ type HistoryRule = (LifetimeRule | WindowRule) & { target: number }
 interface UnlockSearch {
   facts: AchievementFacts
   timeline: HistoryTimeline
-  /** Sorted, without duplicates. */
-  changedDates: LocalDate[]
+  /** Ascending. */
+  changedDayNumbers: number[]
+  todayNumber: number
 }
 
 function isMet(rule: HistoryRule, snapshot: HistorySnapshot): boolean {
@@ -41,18 +42,16 @@ function findFirstLifetimeDate(rule: LifetimeRule & HistoryRule, { facts, timeli
   return activeDates[lowIndex]
 }
 
-/** Tries each day whose window holds a changed date: a workout that arrives late can complete a later day's run. */
-function findFirstWindowDate(rule: WindowRule & HistoryRule, { facts, timeline, changedDates }: UnlockSearch): LocalDate | undefined {
-  // A workout from a time zone further east can be dated tomorrow.
-  const tomorrow = addLocalDays(toLocalDate(facts.wallTimeMs), 1)
-  let localDate = ''
-  for (const changedDate of changedDates) {
-    const windowEndDate = addLocalDays(changedDate, rule.dayCount - 1)
-    if (localDate < changedDate)
-      localDate = changedDate
-    for (; localDate <= windowEndDate && (localDate <= tomorrow || localDate === changedDate); localDate = addLocalDays(localDate, 1)) {
-      if (facts.history.getStatistics(localDate).workoutCount > 0 && isMet(rule, timeline.getSnapshotAfterDay(localDate)))
-        return localDate
+/** Tries each day whose window holds a changed day: a workout that arrives late can complete a later day's run. */
+function findFirstWindowDate(rule: WindowRule & HistoryRule, { timeline, changedDayNumbers, todayNumber }: UnlockSearch): LocalDate | undefined {
+  let dayNumber = -Infinity
+  for (const changedDayNumber of changedDayNumbers) {
+    // A workout from a time zone further east can be dated tomorrow.
+    const lastDayNumber = Math.min(changedDayNumber + rule.dayCount - 1, Math.max(changedDayNumber, todayNumber + 1))
+    for (dayNumber = Math.max(dayNumber, changedDayNumber); dayNumber <= lastDayNumber; dayNumber++) {
+      const isActive = timeline.getDayStatistics(dayNumber).workoutCount > 0
+      if (isActive && isMet(rule, timeline.getSnapshotAfterDay(fromDayNumber(dayNumber))))
+        return fromDayNumber(dayNumber)
     }
   }
   return undefined
@@ -77,8 +76,12 @@ export function isEarliestUnlock(unlocks: AchievementUnlocks, candidate: Achieve
 
 /** The unlocks that are new or move to an earlier date, now that `facts.history` includes `changedWorkouts`. */
 export function findUnlocks(facts: AchievementFacts, unlocks: AchievementUnlocks, changedWorkouts: WorkoutData[]): AchievementUnlock[] {
-  const changedDates = [...new Set(changedWorkouts.map(workout => workout.localDate))].sort()
-  const search = { facts, timeline: createHistoryTimeline(facts.history), changedDates }
+  const search: UnlockSearch = {
+    facts,
+    timeline: createHistoryTimeline(facts.history),
+    changedDayNumbers: changedWorkouts.map(workout => toDayNumber(workout.localDate)).sort((a, b) => a - b),
+    todayNumber: toDayNumber(toLocalDate(facts.wallTimeMs)),
+  }
   const firstChangeMs = changedWorkouts.reduce((earliestMs, workout) => Math.min(earliestMs, Date.parse(workout.startedAt)), Infinity)
 
   return ACHIEVEMENTS.flatMap(({ id, rule }) => {
