@@ -14,7 +14,10 @@ function createFakePlayer() {
       listeners.add(listener)
       return { remove: () => listeners.delete(listener) }
     },
-    emitStatus: (status: string) => listeners.forEach(listener => listener({ status })),
+    emitStatus(status: string) {
+      player.status = status
+      listeners.forEach(listener => listener({ status }))
+    },
   }
   return player
 }

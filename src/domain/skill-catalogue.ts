@@ -53,8 +53,8 @@ export const SKILLS = [
     name: 'Boxer step',
     level: 2,
     videoKey: 'boxer-step',
-    summary: 'Two hops on each side, shifting your weight.',
-    tips: ['Count “left, left, right, right”.', 'Put your weight on one foot and just tap the other.', 'Stay low and loose. This is your recovery step.'],
+    summary: 'Two hops on the left, two on the right.',
+    tips: ['Count “left, left, right, right”.', 'Put your weight on one foot and just tap the other.', 'Stay loose. This is your recovery step.'],
   },
   {
     id: 'sideStraddle',
@@ -101,8 +101,8 @@ export const SKILLS = [
     name: 'Criss-cross',
     level: 3,
     videoKey: 'criss-cross',
-    summary: 'Cross your arms and jump through the loop.',
-    tips: ['Start to cross as the rope passes over your head.', 'Cross deeply, so each hand reaches past the opposite hip.', 'Keep your hands low and your wrists turning.'],
+    summary: 'Cross your arms and jump through.',
+    tips: ['Cross as the rope passes overhead.', 'Cross deeply, so each hand reaches past the opposite hip.', 'Keep your hands low and turning.'],
   },
   {
     id: 'doubleUnder',

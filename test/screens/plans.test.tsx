@@ -46,7 +46,7 @@ describe('today card', () => {
 
     await pressButton('Set a target')
 
-    expect(screen).toHavePathname('/plans')
+    expect(screen).toHavePathname('/plan/new')
   })
 
   it('keeps the empty text while a plan is active', async () => {
@@ -208,6 +208,15 @@ describe('reminders', () => {
 
     await pressButton('Delete plan')
     await pressButton('Delete')
+
+    expect(listScheduledWeekdays(services)).toEqual([])
+  })
+
+  it('stop when all data is deleted', async () => {
+    const { services } = await renderWithPlans('/settings', { reminderTime: '07:00' })
+
+    await pressButton(/Delete all data/)
+    await pressButton('Delete everything')
 
     expect(listScheduledWeekdays(services)).toEqual([])
   })

@@ -15,6 +15,7 @@ function getPlayer() {
 async function renderPlayingDemo() {
   const app = await renderApp({ url: '/skill/skier' })
   await pressButton('Play demo')
+  await act(async () => getPlayer().emitStatus('readyToPlay'))
   return app
 }
 
@@ -54,6 +55,8 @@ describe('skill demo', () => {
 
   it('starts paused under reduced motion', async () => {
     await renderApp({ url: '/skill/skier' })
+
+    await act(async () => getPlayer().emitStatus('readyToPlay'))
 
     expect(getPlayer().playing).toBe(false)
   })

@@ -18,5 +18,5 @@ export const DRAWER_ITEMS: DrawerItem[] = [
   { routeName: 'achievements', label: 'Achievements', icon: 'trophy-outline', section: 'Progress' },
   { routeName: 'settings', label: 'Settings', icon: 'cog-outline', section: 'App' },
   { routeName: 'skills', label: 'Skills', icon: 'jump-rope', section: 'Train' },
-  { routeName: 'plans', label: 'Plans', icon: 'target', section: 'Train' },
+  { routeName: 'plans', label: 'Plans', icon: 'bullseye-arrow', section: 'Train' },
 ]

@@ -18,7 +18,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
   return (
     <ListCard>
       <ListRow
-        icon="target"
+        icon="bullseye-arrow"
         tint={plan.active ? 'orange' : 'neutral'}
         title={plan.name}
         subtitle={`${formatQuantity(plan.dailyTarget, 'jump')} · ${formatWeekdays(plan.weekdays)}`}

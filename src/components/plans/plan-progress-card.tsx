@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useStore } from 'zustand'
 
 import { AppText } from '@/components/ui/app-text'
 import { Button } from '@/components/ui/button'
@@ -9,6 +10,7 @@ import { Pill } from '@/components/ui/pill'
 import { ProgressRing } from '@/components/ui/progress-ring'
 import { formatCount, formatQuantity } from '@/domain/format'
 import { useActivePlan } from '@/hooks/use-active-plan'
+import { useStores } from '@/hooks/use-app-context'
 import { useCountUp } from '@/hooks/use-count-up'
 import { usePlanProgress } from '@/hooks/use-plan-progress'
 import { spacing } from '@/theme/tokens'
@@ -64,11 +66,12 @@ function PlanSummary({ plan, today, runDayCount }: { plan: Plan, today: PlanDay,
 
 function NoPlanSummary({ jumpCount }: { jumpCount: number }): ReactNode {
   const router = useRouter()
+  const hasPlans = useStore(useStores().plans, state => state.plans.length > 0)
   return (
     <View style={styles.text}>
       <AppText variant="bodyStrong">{jumpCount === 0 ? EMPTY_DAY_TEXT : 'Nice work today'}</AppText>
-      <AppText variant="small" color="textSecondary">A daily target keeps you going.</AppText>
-      <Button label="Set a target" variant="secondary" size="small" onPress={() => router.navigate('/plans')} style={styles.button} />
+      <AppText variant="small" color="textSecondary">Build a daily habit.</AppText>
+      <Button label="Set a target" variant="secondary" size="small" onPress={() => router.navigate(hasPlans ? '/plans' : '/plan/new')} style={styles.button} />
     </View>
   )
 }

@@ -23,6 +23,6 @@ export function ReminderNotice(): ReactNode {
     )
   }
   if (permission === 'undetermined')
-    return <Banner icon="bell-ring-outline" tint="sky" message="Skipline needs your permission to remind you." action={{ label: 'Allow notifications', onPress: () => void requestPermission() }} />
+    return <Banner icon="bell-ring-outline" tint="sky" message="Reminders need your permission." action={{ label: 'Allow notifications', onPress: () => void requestPermission() }} />
   return hasSchedulingFailed && <Banner icon="alert-circle-outline" tint="rose" message="Your reminders couldn’t be set. Skipline will try again the next time you open it." />
 }

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native'
+
 import { Icon } from '@/components/ui/icon'
 import { ListCard } from '@/components/ui/list-card'
 import { ListRow } from '@/components/ui/list-row'
@@ -14,6 +16,10 @@ interface TargetSuggestionCardProps {
   onApply: () => void
 }
 
+const styles = StyleSheet.create({
+  pill: { alignSelf: 'center' },
+})
+
 export function TargetSuggestionCard({ suggestion: { dailyTarget, typicalJumpCount }, isApplied, onApply }: TargetSuggestionCardProps): ReactNode {
   const { colors } = useTheme()
   return (
@@ -22,8 +28,8 @@ export function TargetSuggestionCard({ suggestion: { dailyTarget, typicalJumpCou
         icon="lightbulb-on-outline"
         tint="amber"
         title={`We suggest ${formatCount(dailyTarget)}`}
-        subtitle={typicalJumpCount === null ? 'An easy start: about three minutes.' : `Your usual day is ${formatQuantity(typicalJumpCount, 'jump')}.`}
-        trailing={isApplied ? <Icon name="check-circle" color={colors.success} /> : <Pill label="Use" style={{ alignSelf: 'center' }} />}
+        subtitle={typicalJumpCount === null ? 'About three easy minutes.' : `Your usual day is ${formatQuantity(typicalJumpCount, 'jump')}.`}
+        trailing={isApplied ? <Icon name="check-circle" color={colors.success} /> : <Pill label="Use" style={styles.pill} />}
         onPress={onApply}
       />
     </ListCard>

@@ -17,7 +17,7 @@ export default function PlansScreen(): ReactNode {
   if (plans.length === 0) {
     return (
       <Screen title="Plans" leading="menu">
-        <StateView icon="target" title="Make it a habit" message="Pick a daily target and your training days, then watch your run grow." action={{ label: 'Create a plan', onPress: openNewPlan }} />
+        <StateView icon="bullseye-arrow" title="Make it a habit" message="Pick a daily target and your training days, then watch your run grow." action={{ label: 'Create a plan', onPress: openNewPlan }} />
       </Screen>
     )
   }
