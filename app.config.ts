@@ -24,8 +24,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.CAMERA', 'android.permission.health.WRITE_EXERCISE', 'android.permission.health.WRITE_ACTIVE_CALORIES_BURNED'],
     adaptiveIcon: {
       foregroundImage: './src/assets/images/android-icon-foreground.png',
-      monochromeImage: './src/assets/images/android-icon-monochrome.png',
-      backgroundColor: '#431407',
+      backgroundImage: './src/assets/images/android-icon-background.png',
     },
   },
   plugins: [

@@ -3,6 +3,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web'
 import { openBrowserStorage } from './browser-storage'
 
 import '@expo/metro-runtime'
+import './preview.css'
 
 async function startPreview(): Promise<void> {
   const [storage] = await Promise.all([openBrowserStorage(), LoadSkiaWeb({ locateFile: file => `/${file}` })])

@@ -10,17 +10,17 @@ import { radius, spacing } from '@/theme/tokens'
 import type { ReactNode } from 'react'
 
 const BENEFITS = [
-  { icon: 'camera-account', tint: 'orange', title: 'Any rope will do', detail: 'Your camera, watch or earbuds count' },
+  { icon: 'camera-account', tint: 'orange', title: 'Any rope will do', detail: 'Count by camera, watch or earbuds' },
   { icon: 'gamepad-variant-outline', tint: 'violet', title: 'Train or play', detail: 'Intervals, skills, games and duels' },
   { icon: 'shield-check-outline', tint: 'green', title: 'Private by design', detail: 'Video never leaves your phone' },
 ] as const
 
-const RING_SCALES = [1.15, 1.55, 1.95]
+const RINGS = [{ scale: 2, opacity: 0.1 }, { scale: 1.55, opacity: 0.2 }, { scale: 1.15, opacity: 1 }]
 
 const styles = StyleSheet.create({
   step: { flexGrow: 1, gap: spacing.xxl, paddingTop: spacing.md },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xxl, borderRadius: spacing.xxxl, overflow: 'hidden' },
-  ring: { position: 'absolute', borderRadius: radius.pill, backgroundColor: palette.orange[950], opacity: 0.22 },
+  ring: { position: 'absolute', borderRadius: radius.pill, backgroundColor: palette.orange[50] },
   text: { gap: spacing.lg, paddingHorizontal: spacing.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   benefitText: { flex: 1 },
@@ -30,8 +30,8 @@ export function WelcomeStep(): ReactNode {
   const mascotSize = useWindowDimensions().height * 0.25
   return (
     <View style={styles.step}>
-      <LinearGradient colors={[palette.orange[500], palette.orange[700]]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.hero}>
-        {RING_SCALES.map(scale => <View key={scale} style={[styles.ring, { width: mascotSize * scale, height: mascotSize * scale }]} />)}
+      <LinearGradient colors={[palette.orange[400], palette.orange[600]]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.hero}>
+        {RINGS.map(({ scale, opacity }) => <View key={scale} style={[styles.ring, { width: mascotSize * scale, height: mascotSize * scale, opacity }]} />)}
         <View><Mascot size={mascotSize} /></View>
       </LinearGradient>
       <View style={styles.text}>

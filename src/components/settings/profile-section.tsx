@@ -20,7 +20,7 @@ export function ProfileSection(): ReactNode {
   const { unitSystem, weightKg, defaultSource } = useProfile()
   const updateProfile = useUpdateProfile()
   const [openSheet, setOpenSheet] = useState<'weight' | 'source' | null>(null)
-  const weightLabel = weightKg === null ? 'Not set. Calories are an estimate' : `${formatWeightInput(weightKg, unitSystem)} ${WEIGHT_UNITS[unitSystem].symbol}`
+  const weightLabel = weightKg === null ? 'Not set' : `${formatWeightInput(weightKg, unitSystem)} ${WEIGHT_UNITS[unitSystem].symbol}`
 
   function selectSource(source: JumpSource): void {
     updateProfile({ defaultSource: source })

@@ -26,7 +26,7 @@ export function SoundSection(): ReactNode {
     <>
       <SectionHeader title="Sound" />
       <ListCard>
-        <SwitchRow icon="volume-high" tint="violet" title="Sounds" subtitle="Beeps and games, over your music" value={soundOn} onValueChange={isOn => updateProfile({ soundOn: isOn })} />
+        <SwitchRow icon="volume-high" tint="violet" title="Sounds" subtitle="Plays over your music" value={soundOn} onValueChange={isOn => updateProfile({ soundOn: isOn })} />
         {soundOn && (
           <View style={styles.volume}>
             <Icon name="volume-low" color={colors.textSecondary} />

@@ -22,7 +22,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.surface3,
     backgroundColor: colors.surface1,
   },
 }))
