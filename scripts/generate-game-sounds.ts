@@ -1,4 +1,4 @@
-// Usage: npx tsx scripts/generate-game-sounds.ts
+// Usage: npm run assets:games
 import { join } from 'node:path'
 
 import { applyHighPass, applyLowPass, getNoteFrequencyHz, mixClips, normalisePeak, renderNoise, renderTone } from './audio/synthesis'

@@ -1,3 +1,4 @@
+import { formatCount } from '@/domain/format'
 import { computeProgress, FULL_TURN, interpolate } from '@/games/math'
 
 import { computeDecay, computeNoise, easeOut, easeOutBack, oscillate } from './animation'
@@ -95,7 +96,7 @@ export interface RadialEffectOptions {
 export function drawRing(painter: Painter, effect: ActiveEffect, { color, radius, durationMs }: RadialEffectOptions): void {
   const decay = computeDecay(effect.ageMs, durationMs)
   if (decay > 0)
-    painter.drawCircle(effect.x, effect.y, radius * easeOut(1 - decay), { color, opacity: decay, strokeWidth: 1 + decay * radius / 9 })
+    painter.drawCircle(effect.x, effect.y, radius * easeOut(1 - decay), { color, opacity: Math.min(1, 2 * decay), strokeWidth: 0.5 + decay ** 2 * radius / 7 })
 }
 
 /** A glow that fades out. */
@@ -116,7 +117,7 @@ export function drawFloatingText(painter: Painter, effect: ActiveEffect, { color
     return
   const scale = effect.isReducedMotion ? 1 : easeOutBack(computeProgress(progress, 0, 0.2)) * (1 - computeProgress(progress, 0.8, 1))
   const rise = effect.isReducedMotion ? 0 : FLOATING_TEXT_RISE * easeOut(progress)
-  painter.drawText(effect.label ?? `+${effect.points}`, effect.x, effect.y - 18 - rise, { size: size * scale, color, outlineColor: TEXT_OUTLINE_COLOR })
+  painter.drawText(effect.label ?? `+${formatCount(effect.points ?? 0)}`, effect.x, effect.y - 18 - rise, { size: size * scale, color, outlineColor: TEXT_OUTLINE_COLOR })
 }
 
 const BANNER_DURATION_MS = 2000
@@ -130,7 +131,7 @@ export function drawBanner(painter: Painter, effect: ActiveEffect, { color = '#F
   painter.drawGroup({ x: effect.x, y: effect.y, scale }, () => {
     painter.drawText(effect.label ?? '', 0, 0, { size, color, outlineColor: TEXT_OUTLINE_COLOR })
     if (effect.points)
-      painter.drawText(`+${effect.points}`, 0, size, { size: size * 0.66, color: '#FDE68A', outlineColor: TEXT_OUTLINE_COLOR })
+      painter.drawText(`+${formatCount(effect.points)}`, 0, size, { size: size * 0.66, color: '#FDE68A', outlineColor: TEXT_OUTLINE_COLOR })
   })
 }
 

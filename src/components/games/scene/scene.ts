@@ -6,7 +6,7 @@ import type { GameState } from '@/games/simulation'
 /** What every scene knows about the screen and the time. */
 export interface SceneContext {
   viewport: Viewport
-  /** For scenery and idle animation. It runs before the round and in a pause, and is 0 under reduced motion. */
+  /** For scenery and idle animation. It also runs before the round, and is 0 under reduced motion. */
   ambientMs: number
   isReducedMotion: boolean
 }

@@ -30,15 +30,13 @@ const styles = StyleSheet.create({
 })
 
 /** The scene and the camera. The camera fills the screen while the player frames up, and is an inset afterwards. */
-export function GameStage({ round: { definition, session, camera, loop }, drawOverlay, insetStyle }: GameStageProps): ReactNode {
+export function GameStage({ round: { definition, session, camera, loop, isEndScreenVisible }, drawOverlay, insetStyle }: GameStageProps): ReactNode {
   const insets = useSafeAreaInsets()
   const status = useStore(session, state => state.status)
   const isFraming = status === 'framing'
   const defaultInsetStyle = { ...CAMERA_INSET_SIZE, top: insets.top + spacing.sm, right: insets.right + spacing.lg }
 
   function drawFrame(painter: Painter, context: SceneContext): void {
-    if (isFraming)
-      return
     loop.advance()
     const frame = { ...context, state: loop.runner.state, timeMs: loop.runner.timeMs, effects: loop.runner.recentEffects }
     definition.drawScene(painter, frame)
@@ -47,7 +45,7 @@ export function GameStage({ round: { definition, session, camera, loop }, drawOv
 
   return (
     <>
-      <SceneCanvas world={definition.world} onDraw={drawFrame} />
+      <SceneCanvas world={definition.world} isFrozen={isFraming || status === 'paused' || isEndScreenVisible} onDraw={drawFrame} />
       {status === 'paused' && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
       {status !== 'finished' && (
         <View style={[styles.camera, isFraming ? StyleSheet.absoluteFill : [styles.inset, insetStyle ?? defaultInsetStyle]]}>

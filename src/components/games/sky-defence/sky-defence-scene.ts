@@ -33,7 +33,8 @@ function drawExplosion(painter: Painter, effect: ActiveEffect, scale = 1): void 
   const hullColor = INVADER_COLORS[INVADER_KINDS[effect.variant ?? 0]]
   drawFlash(painter, effect, { color: '#FB923C', radius: 84 * scale, durationMs: 460 * scale })
   drawBurst(painter, effect, { colors: FIRE_COLORS, count: 7, distance: 30 * scale, size: 15 * scale, durationMs: 340 * scale })
-  drawRing(painter, effect, { color: '#FEF3C7', radius: 56 * scale, durationMs: 380 * scale })
+  drawFlash(painter, effect, { color: '#FEF9C3', radius: 52 * scale, durationMs: 380 * scale })
+  drawRing(painter, effect, { color: '#FDE68A', radius: 56 * scale, durationMs: 380 * scale })
   drawBurst(painter, effect, { colors: [hullColor, hullColor, '#FDE68A'], count: 9, distance: 76 * scale, size: 6.5 * Math.sqrt(scale), durationMs: 720 * scale, shape: 'shard', fallDistance: 56 })
 }
 
