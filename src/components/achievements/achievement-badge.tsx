@@ -69,13 +69,14 @@ function UnlockedMedal({ achievement: { color, tier } }: { achievement: Achievem
   )
 }
 
-function LockedMedal(): ReactNode {
+/** Grey, with a trace of the colour that it will have. */
+function LockedMedal({ achievement: { color } }: { achievement: Achievement }): ReactNode {
   const { colors } = useTheme()
   return (
     <G>
       <Path d={RIM_PATH} fill={colors.surface3} opacity={0.7} />
       <Path d={FACE_PATH} fill={colors.surface2} />
-      <Path d={INNER_LINE_PATH} fill="none" stroke={colors.surface3} strokeWidth={1.4} />
+      <Path d={INNER_LINE_PATH} fill="none" stroke={BADGE_COLORS[color].light} strokeOpacity={0.55} strokeWidth={1.6} />
     </G>
   )
 }
@@ -85,7 +86,7 @@ export function AchievementBadge({ achievement, size, isLocked = false }: Achiev
   return (
     <View aria-hidden style={[styles.badge, { width: size, height: size }]}>
       <Svg width={size} height={size} viewBox="-50 -50 100 100" style={styles.canvas}>
-        {isLocked ? <LockedMedal /> : <UnlockedMedal achievement={achievement} />}
+        {isLocked ? <LockedMedal achievement={achievement} /> : <UnlockedMedal achievement={achievement} />}
       </Svg>
       <Icon name={achievement.icon} size={Math.round(size * ICON_SIZE_FRACTION)} color={isLocked ? palette.neutral[500] : palette.white} />
     </View>

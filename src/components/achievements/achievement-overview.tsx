@@ -9,11 +9,12 @@ import { spacing } from '@/theme/tokens'
 import type { AchievementProgress } from '@/domain/achievements/progress'
 import type { ReactNode } from 'react'
 
-const RING_SIZE = 72
+const RING_SIZE = 64
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   text: { flex: 1 },
+  title: { fontSize: 18 },
 })
 
 function describeNextStep(next: AchievementProgress | undefined): string {
@@ -21,7 +22,7 @@ function describeNextStep(next: AchievementProgress | undefined): string {
     return 'Every badge is yours. Take a bow.'
   if (next.value === 0)
     return next.achievement.description
-  return `${formatRemainder(next)} from ${next.achievement.title}`
+  return `${formatRemainder(next)} to go for ${next.achievement.title}`
 }
 
 export function AchievementOverview({ progressList }: { progressList: AchievementProgress[] }): ReactNode {
@@ -32,7 +33,7 @@ export function AchievementOverview({ progressList }: { progressList: Achievemen
         <AppText aria-hidden variant="heading" isTabular maxFontSizeMultiplier={1.3}>{unlockedCount}</AppText>
       </ProgressRing>
       <View style={styles.text}>
-        <AppText variant="heading">{`${unlockedCount} of ${progressList.length} unlocked`}</AppText>
+        <AppText variant="heading" style={styles.title}>{`${unlockedCount} of ${progressList.length} unlocked`}</AppText>
         <AppText variant="small" color="textSecondary">{describeNextStep(findNextAchievement(progressList))}</AppText>
       </View>
     </Card>

@@ -6,7 +6,7 @@ import { Pill } from '@/components/ui/pill'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Sheet } from '@/components/ui/sheet'
 import { formatProgress } from '@/domain/achievements/progress'
-import { createThemedStyles } from '@/theme/theme'
+import { createThemedStyles, useTheme } from '@/theme/theme'
 import { radius, spacing } from '@/theme/tokens'
 
 import { AchievementBadge } from './achievement-badge'
@@ -35,11 +35,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
 
 export function AchievementSheet({ progress, isVisible, onClose }: AchievementSheetProps): ReactNode {
   const styles = useStyles()
+  const { colors } = useTheme()
   const { achievement, fraction, unlockedAt } = progress
   return (
     <Sheet isVisible={isVisible} title={achievement.groupTitle} onClose={onClose}>
       <View style={styles.stage}>
-        {unlockedAt !== null && <BadgeHalo color={BADGE_COLORS[achievement.color].light} size={HALO_SIZE} />}
+        <BadgeHalo color={unlockedAt === null ? colors.surface3 : BADGE_COLORS[achievement.color].light} size={HALO_SIZE} />
         <AchievementBadge achievement={achievement} size={BADGE_SIZE} isLocked={unlockedAt === null} />
       </View>
       <View style={styles.text}>

@@ -6,6 +6,8 @@ import { GameCover } from '@/components/games/game-cover'
 import { GAMES, SOLO_GAME_IDS } from '@/domain/game-catalogue'
 import { radius } from '@/theme/tokens'
 
+import { useIsShortScreen } from './use-is-short-screen'
+
 import type { SoloGameId } from '@/domain/game-catalogue'
 import type { ReactNode } from 'react'
 
@@ -18,7 +20,7 @@ const styles = StyleSheet.create({
   card: {
     position: 'absolute',
     overflow: 'hidden',
-    borderRadius: radius.lg,
+    borderRadius: radius.md,
     borderWidth: 2,
     borderColor: 'rgba(255, 255, 255, 0.28)',
     boxShadow: '0 12px 28px rgba(0, 0, 0, 0.55)',
@@ -47,7 +49,7 @@ function FanCard({ gameId, side, width }: { gameId: SoloGameId, side: number, wi
 /** The covers of the Pro games, with `frontGameId` in front when it is one of them. */
 export function CoverFan({ frontGameId }: { frontGameId?: string }): ReactNode {
   const { width, height } = useWindowDimensions()
-  const cardWidth = Math.min(width * 0.42, height * 0.19)
+  const cardWidth = Math.min(width * 0.42, height * (useIsShortScreen() ? 0.14 : 0.19))
   const frontId = PRO_GAME_IDS.find(gameId => gameId === frontGameId) ?? PRO_GAME_IDS[1]
   const [leftId, rightId] = PRO_GAME_IDS.filter(gameId => gameId !== frontId)
   return (

@@ -19,8 +19,8 @@ const SUCCESS_TITLE_PREFIXES: Partial<Record<PurchaseStatus, string>> = {
   buying: 'Welcome to',
   pending: 'Welcome to',
   purchased: 'Welcome to',
-  restoring: 'Back to',
-  restored: 'Back to',
+  restoring: 'Welcome back to',
+  restored: 'Welcome back to',
 }
 
 /** The Paywall of a user with Pro: just bought, just restored, or already there. */

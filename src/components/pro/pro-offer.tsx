@@ -18,7 +18,7 @@ import type { ProPurchaseFlow } from '@/hooks/use-pro-purchase'
 import type { ReactNode } from 'react'
 
 const styles = StyleSheet.create({
-  price: { minHeight: 48, alignItems: 'center', justifyContent: 'center', marginBottom: spacing.xs },
+  price: { minHeight: 48, alignItems: 'center', justifyContent: 'center' },
   priceSkeleton: { gap: spacing.sm },
 })
 
@@ -71,7 +71,7 @@ export function ProOffer({ game, purchase }: { game: Game | undefined, purchase:
     </>
   )
   return (
-    <PaywallLayout frontGameId={game?.id} titlePrefix="Skipline" subtitle={game ? `Unlock ${game.name}, and more.` : 'More ways to play, wherever you jump.'} actions={actions}>
+    <PaywallLayout frontGameId={game?.id} titlePrefix="Skipline" subtitle={game ? `Unlock ${game.name} and more.` : 'More to play, on every phone.'} actions={actions}>
       <ProBenefits isUnlocked={false} />
       <AppText variant="caption" color="textSecondary" align="center">
         {`Charged to your ${storeName} account. To stop a renewal, cancel there at least 24 hours before it is due.`}
