@@ -22,8 +22,6 @@ export interface HistorySnapshot {
   getTotals: (category?: WorkoutCategory) => WorkoutStatistics
   /** Index 0 is `localDate` up to that moment, 1 the day before, and so on. */
   getDayStatistics: (dayIndex: number) => WorkoutStatistics
-  /** The workouts of `localDate` up to that moment. */
-  listWorkouts: () => WorkoutData[]
 }
 
 /** Its value never falls as workouts are added. Dated at the workout that reached the target. */
@@ -39,13 +37,19 @@ export interface WindowRule {
   measure: (snapshot: HistorySnapshot) => number
 }
 
+/** Reads a single workout. Dated at the first one that reached the target. */
+export interface WorkoutRule {
+  kind: 'workout'
+  measure: (workout: WorkoutData) => number
+}
+
 /** Reads stores other than the workouts, in bounded time. Dated when the app sees it reach the target. */
 export interface FactsRule {
   kind: 'facts'
   measure: (facts: AchievementFacts) => number
 }
 
-export type AchievementRule = (LifetimeRule | WindowRule | FactsRule) & {
+export type AchievementRule = (LifetimeRule | WindowRule | WorkoutRule | FactsRule) & {
   /** The smallest measured value that unlocks. */
   target: number
   /** The singular noun that is counted: `jump`, `day`. */

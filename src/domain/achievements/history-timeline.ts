@@ -56,11 +56,10 @@ export function createHistoryTimeline(history: WorkoutHistory): HistoryTimeline 
     return statistics
   }
 
-  function createSnapshot(localDate: LocalDate, getLastDay: (category: WorkoutCategory) => WorkoutStatistics, listLastWorkouts: () => Workout[]): HistorySnapshot {
+  function createSnapshot(localDate: LocalDate, getLastDay: (category: WorkoutCategory) => WorkoutStatistics): HistorySnapshot {
     const dayNumber = toDayNumber(localDate)
     return {
       localDate,
-      listWorkouts: listLastWorkouts,
       getDayStatistics: dayIndex => dayIndex === 0 ? getLastDay('all') : getDayStatistics(dayNumber - dayIndex),
       getTotals(category = 'all') {
         const firstYear = Number.parseInt(listActiveDates()[0] ?? localDate, 10)
@@ -72,11 +71,10 @@ export function createHistoryTimeline(history: WorkoutHistory): HistoryTimeline 
   return {
     listActiveDates,
     getDayStatistics,
-    getSnapshotAfterDay: localDate => createSnapshot(localDate, category => history.getStatistics(localDate, category), () => listWorkouts(localDate)),
+    getSnapshotAfterDay: localDate => createSnapshot(localDate, category => history.getStatistics(localDate, category)),
     listSnapshotsAfterWorkouts: localDate => listWorkouts(localDate).map((workout, index, workouts) => {
-      const earlierWorkouts = workouts.slice(0, index + 1)
-      const table = mergeStatisticsTables(earlierWorkouts.map(computeStatisticsTable))
-      return { workout, snapshot: createSnapshot(localDate, category => table[category] ?? EMPTY_STATISTICS, () => earlierWorkouts) }
+      const table = mergeStatisticsTables(workouts.slice(0, index + 1).map(computeStatisticsTable))
+      return { workout, snapshot: createSnapshot(localDate, category => table[category] ?? EMPTY_STATISTICS) }
     }),
   }
 }

@@ -14,6 +14,12 @@ describe('achievement progress', () => {
     expect(formatProgress(getProgress('total-jumps-10000', createDailyWorkouts(10)))).toBe('1,200 of 10,000 jumps')
   })
 
+  it('measures a single-workout rule on the best workout of today', () => {
+    const workouts = [[100, 100], [100, 40]].map(streakLengths => createWorkoutFixture({ streakLengths }))
+
+    expect(formatProgress(getProgress('five-streaks-100', workouts))).toBe('2 of 5 streaks')
+  })
+
   it('keeps a run that reached yesterday', () => {
     expect(getProgress('day-run-7', createDailyWorkouts(6, '2027-01-10')).value).toBe(6)
   })

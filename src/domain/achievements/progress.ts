@@ -25,6 +25,8 @@ function measureRule(rule: AchievementRule, facts: AchievementFacts, today: Hist
       return rule.measure(category => facts.history.getStatistics('all', category))
     case 'window':
       return rule.measure(today)
+    case 'workout':
+      return Math.max(0, ...facts.history.listWorkoutsOnDate(today.localDate).map(rule.measure))
     case 'facts':
       return rule.measure(facts)
   }

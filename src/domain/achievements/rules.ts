@@ -34,9 +34,8 @@ export function createVarietyRule(categories: WorkoutCategory[], unit: string, t
   return { kind: 'lifetime', target, unit, progressLabel: 'So far', measure: getTotals => categories.filter(category => getTotals(category).workoutCount > 0).length }
 }
 
-/** The best value of `measureWorkout` in a single workout. */
-export function createWorkoutRule(measureWorkout: (workout: WorkoutData) => number, target: number, unit: string): AchievementRule {
-  return { kind: 'window', dayCount: 1, target, unit, progressLabel: 'Today', measure: ({ listWorkouts }) => Math.max(0, ...listWorkouts().map(measureWorkout)) }
+export function createWorkoutRule(measure: (workout: WorkoutData) => number, target: number, unit: string): AchievementRule {
+  return { kind: 'workout', target, unit, progressLabel: 'Today', measure }
 }
 
 /** A workout that starts from `fromHour` and before `beforeHour`, by the clock of the place where it was done. */

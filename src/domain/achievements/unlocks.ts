@@ -4,7 +4,7 @@ import { shouldReplaceAchievement } from '@contracts/sync'
 import { ACHIEVEMENTS } from './catalogue'
 import { createHistoryTimeline } from './history-timeline'
 
-import type { AchievementFacts, AchievementRule, AchievementUnlocks, HistorySnapshot, LifetimeRule, WindowRule } from './achievement'
+import type { AchievementFacts, AchievementRule, AchievementUnlocks, FactsRule, HistorySnapshot, LifetimeRule, WindowRule } from './achievement'
 import type { HistoryTimeline } from './history-timeline'
 import type { LocalDate } from '@/domain/local-date'
 import type { AchievementUnlock } from '@contracts/achievement'
@@ -15,7 +15,8 @@ type HistoryRule = (LifetimeRule | WindowRule) & { target: number }
 interface UnlockSearch {
   facts: AchievementFacts
   timeline: HistoryTimeline
-  /** Ascending. */
+  /** Oldest first, like their day numbers. */
+  changedWorkouts: WorkoutData[]
   changedDayNumbers: number[]
   todayNumber: number
 }
@@ -57,14 +58,21 @@ function findFirstWindowDate(rule: WindowRule & HistoryRule, { timeline, changed
   return undefined
 }
 
-function findUnlockTimeMs(rule: AchievementRule, search: UnlockSearch): number | undefined {
-  if (rule.kind === 'facts')
-    return rule.measure(search.facts) >= rule.target ? search.facts.wallTimeMs : undefined
+function findUnlockingWorkout(rule: Exclude<AchievementRule, FactsRule>, search: UnlockSearch): WorkoutData | undefined {
+  if (rule.kind === 'workout')
+    return search.changedWorkouts.find(workout => rule.measure(workout) >= rule.target)
 
   const localDate = rule.kind === 'lifetime' ? findFirstLifetimeDate(rule, search) : findFirstWindowDate(rule, search)
   if (localDate === undefined)
     return undefined
-  const workout = search.timeline.listSnapshotsAfterWorkouts(localDate).find(({ snapshot }) => isMet(rule, snapshot))?.workout
+  return search.timeline.listSnapshotsAfterWorkouts(localDate).find(({ snapshot }) => isMet(rule, snapshot))?.workout
+}
+
+function findUnlockTimeMs(rule: AchievementRule, search: UnlockSearch): number | undefined {
+  if (rule.kind === 'facts')
+    return rule.measure(search.facts) >= rule.target ? search.facts.wallTimeMs : undefined
+
+  const workout = findUnlockingWorkout(rule, search)
   return workout && Date.parse(workout.startedAt) + workout.durationSec * 1000
 }
 
@@ -79,10 +87,11 @@ export function findUnlocks(facts: AchievementFacts, unlocks: AchievementUnlocks
   const search: UnlockSearch = {
     facts,
     timeline: createHistoryTimeline(facts.history),
+    changedWorkouts: [...changedWorkouts].sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt)),
     changedDayNumbers: changedWorkouts.map(workout => toDayNumber(workout.localDate)).sort((a, b) => a - b),
     todayNumber: toDayNumber(toLocalDate(facts.wallTimeMs)),
   }
-  const firstChangeMs = changedWorkouts.reduce((earliestMs, workout) => Math.min(earliestMs, Date.parse(workout.startedAt)), Infinity)
+  const firstChangeMs = changedWorkouts.length === 0 ? Infinity : Date.parse(search.changedWorkouts[0].startedAt)
 
   return ACHIEVEMENTS.flatMap(({ id, rule }) => {
     const current = unlocks.get(id)
