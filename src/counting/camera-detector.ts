@@ -36,7 +36,7 @@ export interface CameraDetectorState {
 const HISTORY_MS = 1400
 /** Closer frames are ignored, which also bounds the history's length. */
 const MIN_FRAME_INTERVAL_MS = 4
-const MAX_FRAME_INTERVAL_MS = 250
+const MAX_FRAME_INTERVAL_MS = 180
 /** In torso lengths. No body moves this far between two frames, so the tracker has moved to something else. */
 const MAX_FRAME_DISPLACEMENT = 0.7
 
@@ -88,6 +88,7 @@ export function stepCameraDetector(state: CameraDetectorState, frame: PoseFrame)
   if (!sample || (previous && sample.timestampMs - previous.timestampMs < MIN_FRAME_INTERVAL_MS))
     return []
   if (!track || !previous || !isContinuous(previous, sample)) {
+    state.run.untrackedMs += previous ? sample.timestampMs - previous.timestampMs : 0
     state.track = createTrack(sample)
     return []
   }

@@ -15,6 +15,8 @@ export interface JumpRunState {
   trunkRise: number
   acceleration: number
   pendingHops: Hop[]
+  /** Time without tracking since `lastJumpMs`. */
+  untrackedMs: number
 }
 
 /** 375 a minute. A second apex within this time belongs to the same jump. */
@@ -28,16 +30,18 @@ const RUN_START_HOP_COUNT_FEET_HIDDEN = 4
 const WEAK_HOP_FRACTION = 0.4
 /** A weak hop fills a beat when it is at least this fraction of the period from the jumps on both sides. */
 const BEAT_FRACTION = 0.7
+/** A run is presumed to continue through a loss of tracking up to this long, such as a bystander crossing. */
+const MAX_UNTRACKED_MS = 600
 const AVERAGE_WEIGHT = 0.5
 
 export function createJumpRun(): JumpRunState {
   'worklet'
-  return { lastJumpMs: -Infinity, isRhythmic: false, periodMs: MAX_JUMP_INTERVAL_MS / 2, trunkRise: 0, acceleration: 0, pendingHops: [] }
+  return { lastJumpMs: -Infinity, isRhythmic: false, periodMs: MAX_JUMP_INTERVAL_MS / 2, trunkRise: 0, acceleration: 0, pendingHops: [], untrackedMs: 0 }
 }
 
 function followsLastJump(run: JumpRunState, timestampMs: number): boolean {
   'worklet'
-  return timestampMs - run.lastJumpMs <= MAX_JUMP_INTERVAL_MS
+  return run.untrackedMs <= MAX_UNTRACKED_MS && timestampMs - run.lastJumpMs - run.untrackedMs <= MAX_JUMP_INTERVAL_MS
 }
 
 export function isRunActive(run: JumpRunState, timestampMs: number): boolean {
@@ -59,6 +63,7 @@ function countHops(run: JumpRunState, hops: Hop[]): DetectedJump[] {
     run.trunkRise += weight * (hop.trunkRise - run.trunkRise)
     run.acceleration += weight * (hop.acceleration - run.acceleration)
     run.lastJumpMs = hop.timestampMs
+    run.untrackedMs = 0
     jumps.push({ t: hop.timestampMs, confidence: Math.min(1, 0.5 + Math.max(0, hop.acceleration) / 2) })
   }
   return jumps
@@ -72,9 +77,16 @@ export function countRunHops(run: JumpRunState, hops: Hop[]): DetectedJump[] {
   return countHops(run, hops)
 }
 
-function fillsBeat(run: JumpRunState, weakHop: Hop, nextHop: Hop): boolean {
+/** Returns the hops between the run's last jump and `nextHop`: the beats that were not tracked, or else the weak hops on a beat. */
+function findMissedHops(run: JumpRunState, nextHop: Hop): Hop[] {
   'worklet'
-  return Math.min(weakHop.timestampMs - run.lastJumpMs, nextHop.timestampMs - weakHop.timestampMs) > BEAT_FRACTION * run.periodMs
+  const { lastJumpMs, periodMs } = run
+  if (run.untrackedMs === 0)
+    return run.pendingHops.filter(hop => Math.min(hop.timestampMs - lastJumpMs, nextHop.timestampMs - hop.timestampMs) > BEAT_FRACTION * periodMs)
+  const intervalMs = nextHop.timestampMs - lastJumpMs
+  const beatCount = Math.round(intervalMs / periodMs)
+  const missedCount = Math.max(0, Math.min(beatCount - 1, Math.ceil(run.untrackedMs / periodMs) + 1))
+  return Array.from({ length: missedCount }, (_, index) => ({ ...nextHop, timestampMs: lastJumpMs + intervalMs * (index + 1) / (missedCount + 1) }))
 }
 
 /** Appends `hop` to `hops` and drops the earlier ones that are out of rhythm with it. */
@@ -99,7 +111,7 @@ export function addHop(run: JumpRunState, hop: Hop, evidence: { isSingleJump: bo
   run.isRhythmic = isRunActive(run, hop.timestampMs)
   const isWeak = followsLastJump(run, hop.timestampMs) && hop.acceleration < WEAK_HOP_FRACTION * run.acceleration
   if (run.isRhythmic && !isWeak)
-    return countRunHops(run, [...run.pendingHops.filter(weakHop => fillsBeat(run, weakHop, hop)), hop])
+    return countRunHops(run, [...findMissedHops(run, hop), hop])
 
   run.pendingHops = extendRhythm(run.pendingHops, hop)
   if (run.pendingHops.length >= (evidence.areFeetVisible ? RUN_START_HOP_COUNT : RUN_START_HOP_COUNT_FEET_HIDDEN))

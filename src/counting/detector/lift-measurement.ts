@@ -12,6 +12,8 @@ export interface Lift {
   hipLift: number
   /** From the start of the rise to the end of the fall. */
   durationMs: number
+  /** Time spent within `SUMMIT_DEPTH` of the apex. Flight gives 200 ms. */
+  hangTimeMs: number
   /** Downward acceleration of the trunk around the apex, in g. Flight gives 1. */
   acceleration: number
   /** Standard deviation of the height of the foot that moves less. */
@@ -20,7 +22,8 @@ export interface Lift {
   toeLift: number
   /** Fraction of the frames that show at least one foot. */
   footVisibility: number
-  areBothFeetAlwaysVisible: boolean
+  /** Whether tracking began before the take-off, and showed both feet in every frame since. */
+  isFullyVisible: boolean
   /** Range of the torso length, as a fraction of it. */
   scaleVariation: number
   /** Distance covered across the frame during `TRAVEL_WINDOW_MS`. */
@@ -31,14 +34,17 @@ export interface Lift {
 
 /** A lift is measured this long after its apex: about half the period of the fastest jumping. */
 export const APEX_HALF_WINDOW_MS = 133
-/** How far before an apex a measurement reaches. */
-export const TRAVEL_WINDOW_MS = 600
 
+const TRAVEL_WINDOW_MS = 600
 const MAX_RISE_MS = 500
+/** The first frames of a track are still converging on the body. */
+const MIN_TRACK_AGE_MS = 250
 /** The hips and the feet peak within this time of the trunk. */
 const APEX_TOLERANCE_MS = 70
 /** A lift starts and ends at this fraction of its height, so that jitter on the ground does not lengthen it. */
 const GROUND_FRACTION = 0.05
+/** In torso lengths. */
+const SUMMIT_DEPTH = 0.1
 /** 9.81 m/s² for a torso of 0.5 m. */
 const GRAVITY_TORSOS_PER_SEC2 = 19.6
 
@@ -75,6 +81,12 @@ function estimateDurationMs(ascent: BodySample[], descent: BodySample[]): number
   return riseMs + getTimeToHeight(descent, reachedHeight) + remainingFallMs
 }
 
+function measureHangTimeMs(ascent: BodySample[], descent: BodySample[]): number {
+  'worklet'
+  const height = descent[0].trunkHeight - SUMMIT_DEPTH * descent[0].bodyScale
+  return getTimeToHeight([...ascent].reverse(), height) + getTimeToHeight(descent, height)
+}
+
 /** `history` must hold `apex`. */
 export function measureLift(history: BodySample[], { trough, apex }: Rise): Lift {
   'worklet'
@@ -90,11 +102,12 @@ export function measureLift(history: BodySample[], { trough, apex }: Rise): Lift
     trunkRise: (apex.trunkHeight - getMinimum(ascent, 'trunkHeight')) / bodyScale,
     hipLift: getMaximum(summit, 'hipHeight') - getMinimum(ascent, 'hipHeight'),
     durationMs: estimateDurationMs(ascent, descent),
+    hangTimeMs: measureHangTimeMs(ascent, descent),
     acceleration: measureAcceleration(history, apex),
     footMotion: Math.min(getStandardDeviation(samples, 'leftFootHeight'), getStandardDeviation(samples, 'rightFootHeight')) / bodyScale,
     toeLift: (getMaximum(summit, 'toeHeight') - groundToeHeight) / bodyScale,
     footVisibility: samples.filter(sample => sample.visibleFootCount > 0).length / samples.length,
-    areBothFeetAlwaysVisible: getMinimum(samples, 'visibleFootCount') === 2,
+    isFullyVisible: timestampMs - history[0].timestampMs >= MIN_TRACK_AGE_MS && getMinimum(samples, 'visibleFootCount') === 2,
     scaleVariation: (getMaximum(samples, 'torsoLength') - getMinimum(samples, 'torsoLength')) / bodyScale,
     lateralTravel: Math.abs(apex.hipX - interpolateValue(history, 'hipX', timestampMs - TRAVEL_WINDOW_MS)) / bodyScale,
     depthTravel: Math.abs(Math.log(bodyScale / interpolateValue(history, 'bodyScale', timestampMs - TRAVEL_WINDOW_MS))),
