@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     permissions: ['android.permission.CAMERA', 'android.permission.health.WRITE_EXERCISE', 'android.permission.health.WRITE_ACTIVE_CALORIES_BURNED'],
+    // Added by the project template and by libraries, for features that the app does not use.
+    blockedPermissions: ['ACTIVITY_RECOGNITION', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'].map(name => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './src/assets/images/android-icon-foreground.png',
       backgroundImage: './src/assets/images/android-icon-background.png',
@@ -38,7 +40,8 @@ const config: ExpoConfig = {
     }],
     'react-native-health-connect',
     './plugins/with-local-notifications-only',
-    ['expo-notifications', { icon: './src/assets/images/android-icon-monochrome.png', color: '#F97316' }],
+    ['expo-notifications', { icon: './src/assets/images/notification-icon.png', color: '#F97316' }],
+    ['expo-sensors', { motionPermission: 'Skipline counts jumps from your earbuds’ motion, and stops counting while you carry your phone.' }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

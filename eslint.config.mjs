@@ -57,7 +57,7 @@ export default antfu(
     markdown: false,
     e18e: false,
     test: false,
-    ignores: ['server/migrations/**', 'test/fixtures/**/*.json', 'targets/**/*.json'],
+    ignores: ['src/assets/**', 'server/migrations/**', 'test/fixtures/**/*.json', 'targets/**/*.json'],
   },
   {
     plugins: { 'check-file': checkFile },

@@ -16,6 +16,8 @@ export interface FoxOptions {
   /** At 1 the fox is 116 tall. */
   scale?: number
   pose?: FoxPose
+  /** Replaces the pose's own expression. */
+  expression?: FoxExpression
   /** Drives blinking, breathing and the tail. */
   ambientMs: number
   /** From `computeHop`: positive is tall and thin, negative is squashed. */
@@ -55,7 +57,7 @@ export function drawFox(painter: Painter, options: FoxOptions): void {
     drawRope(painter, ropePhase, 'behind')
     painter.drawGroup({ x: 10, y: -24, rotation: 7 * oscillate(ambientMs, 1300) + 90 * stretch }, () => drawFoxTail(painter))
     painter.drawCached(`fox-body:${pose}:${ropePhase === undefined}`, () => drawBody(painter, rig))
-    painter.drawGroup({ y: -72 + breath, rotation: 1.5 * breath }, () => drawFoxHead(painter, { expression: rig.expression, ambientMs, gazeX }))
+    painter.drawGroup({ y: -72 + breath, rotation: 1.5 * breath }, () => drawFoxHead(painter, { expression: options.expression ?? rig.expression, ambientMs, gazeX }))
     drawRope(painter, ropePhase, 'inFront')
   })
 }
@@ -87,6 +89,6 @@ function drawRope(painter: Painter, phase: number | undefined, layer: 'behind' |
   const controlX = 62 + 26 * Math.max(0, -reach)
   painter.drawDynamicPath(
     `M${-ROPE_HAND.x} ${ROPE_HAND.y}C${-controlX} ${controlY} ${controlX} ${controlY} ${ROPE_HAND.x} ${ROPE_HAND.y}`,
-    { color: '#FDE68A', strokeWidth: 3 },
+    { color: '#FBBF24', strokeWidth: 3 },
   )
 }
