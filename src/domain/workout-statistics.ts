@@ -1,6 +1,23 @@
 import { z } from 'zod'
 
-import type { JumpSource, WorkoutData, WorkoutMode } from '@contracts/workout'
+import { workoutDataSchema } from '@contracts/workout'
+
+import type { JumpSource, WorkoutMode } from '@contracts/workout'
+
+/** The fields of a workout that statistics depend on. */
+export const statisticsInputSchema = workoutDataSchema.pick({
+  mode: true,
+  source: true,
+  skillId: true,
+  gameId: true,
+  gameResult: true,
+  jumps: true,
+  durationSec: true,
+  activeSec: true,
+  calories: true,
+  bestStreak: true,
+  speedScore: true,
+})
 
 const statisticsSchema = z.object({
   workoutCount: z.number(),
@@ -20,6 +37,7 @@ export const statisticsTableSchema = z.record(z.string(), statisticsSchema)
 
 /** Sums and maxima over a set of workouts. */
 export type WorkoutStatistics = z.infer<typeof statisticsSchema>
+export type StatisticsInput = z.infer<typeof statisticsInputSchema>
 export type StatisticsTable = z.infer<typeof statisticsTableSchema>
 export type WorkoutCategory = 'all' | `mode:${WorkoutMode}` | `source:${JumpSource}` | `game:${string}` | `skill:${string}`
 
@@ -60,7 +78,7 @@ export function mergeStatisticsTables(tables: StatisticsTable[]): StatisticsTabl
   return merged
 }
 
-function listCategories(workout: WorkoutData): WorkoutCategory[] {
+function listCategories(workout: StatisticsInput): WorkoutCategory[] {
   const categories: WorkoutCategory[] = ['all', `mode:${workout.mode}`, `source:${workout.source}`]
   if (workout.gameId !== null)
     categories.push(`game:${workout.gameId}`)
@@ -69,7 +87,7 @@ function listCategories(workout: WorkoutData): WorkoutCategory[] {
   return categories
 }
 
-export function computeStatisticsTable(workout: WorkoutData): StatisticsTable {
+export function computeStatisticsTable(workout: StatisticsInput): StatisticsTable {
   const statistics: WorkoutStatistics = {
     workoutCount: 1,
     jumpCount: workout.jumps,

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { toLocalMonth } from '@/domain/local-date'
-import { computeStatisticsTable, mergeStatisticsTables, statisticsTableSchema } from '@/domain/workout-statistics'
+import { computeStatisticsTable, mergeStatisticsTables, statisticsInputSchema, statisticsTableSchema } from '@/domain/workout-statistics'
 import { readRecord } from '@/stores/persistence/read-record'
 
 import type { WorkoutRecords } from './workout-records'
@@ -60,7 +60,7 @@ export function openStatisticsIndex(storage: KeyValueStorage, records: WorkoutRe
 
   function recomputeDates(localDates: LocalDate[]): void {
     for (const localDate of localDates)
-      setTable(localDate, toLocalMonth(localDate), mergeStatisticsTables(records.listWorkoutsOnDate(localDate).map(computeStatisticsTable)))
+      setTable(localDate, toLocalMonth(localDate), mergeStatisticsTables(records.readWorkoutsOnDate(localDate, statisticsInputSchema).map(computeStatisticsTable)))
 
     const months = listUnique(localDates.map(toLocalMonth))
     for (const month of months)

@@ -4,6 +4,7 @@ import { readRecord } from '@/stores/persistence/read-record'
 import type { LocalDate } from '@/domain/local-date'
 import type { DeletedWorkout, Workout } from '@/domain/workout'
 import type { KeyValueStorage } from '@/services/storage/key-value-storage'
+import type { z } from 'zod'
 
 export type StoredWorkout = Workout | DeletedWorkout
 
@@ -15,7 +16,8 @@ export interface WorkoutRecords {
   listRecordIds: () => string[]
   listDates: () => LocalDate[]
   countDates: () => number
-  listWorkoutsOnDate: (localDate: LocalDate) => Workout[]
+  /** Reads each workout of the day through `schema`, which may select only some fields. */
+  readWorkoutsOnDate: <Value>(localDate: LocalDate, schema: z.ZodType<Value>) => Value[]
   writeRecord: (record: StoredWorkout) => void
 }
 
@@ -43,10 +45,6 @@ export function openWorkoutRecords(storage: KeyValueStorage): WorkoutRecords {
     idsByDate.get(localDate)?.delete(id)
     if (idsByDate.get(localDate)?.size === 0)
       idsByDate.delete(localDate)
-  }
-
-  function readWorkout(id: string, localDate: LocalDate): Workout | undefined {
-    return readRecord(storage, getWorkoutKey(localDate, id), workoutSchema)
   }
 
   // The new record is written before the old one is removed, so an interruption loses neither.
@@ -84,13 +82,15 @@ export function openWorkoutRecords(storage: KeyValueStorage): WorkoutRecords {
   return {
     getRecord(id) {
       const localDate = dateById.get(id)
-      return localDate === undefined ? readRecord(storage, TOMBSTONE_KEY_PREFIX + id, deletedWorkoutSchema) : readWorkout(id, localDate)
+      return localDate === undefined
+        ? readRecord(storage, TOMBSTONE_KEY_PREFIX + id, deletedWorkoutSchema)
+        : readRecord(storage, getWorkoutKey(localDate, id), workoutSchema)
     },
     getLocalDate: id => dateById.get(id),
     listRecordIds: () => [...dateById.keys(), ...deletedIds],
     listDates: () => [...idsByDate.keys()],
     countDates: () => idsByDate.size,
-    listWorkoutsOnDate: localDate => [...idsByDate.get(localDate) ?? []].flatMap(id => readWorkout(id, localDate) ?? []),
+    readWorkoutsOnDate: (localDate, schema) => [...idsByDate.get(localDate) ?? []].flatMap(id => readRecord(storage, getWorkoutKey(localDate, id), schema) ?? []),
     writeRecord,
   }
 }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla'
 
-import { computeNextUpdatedAt } from '@/domain/workout'
+import { computeNextUpdatedAt, workoutSchema } from '@/domain/workout'
 import { EMPTY_STATISTICS } from '@/domain/workout-statistics'
 
 import { openStatisticsIndex } from './statistics-index'
@@ -47,7 +47,7 @@ function createHistory(records: WorkoutRecords, statistics: StatisticsIndex): Wo
       const record = records.getRecord(id)
       return record?.deleted ? undefined : record
     },
-    listWorkoutsOnDate: localDate => records.listWorkoutsOnDate(localDate).sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt)),
+    listWorkoutsOnDate: localDate => records.readWorkoutsOnDate(localDate, workoutSchema).sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt)),
     listActiveDates: () => records.listDates().sort().reverse(),
     countActiveDates: records.countDates,
     getStatistics: (period, category = 'all') => statistics.getTable(period)?.[category] ?? EMPTY_STATISTICS,
