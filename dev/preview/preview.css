@@ -12,6 +12,7 @@ div:has(> input[role='switch']) > div:nth-child(1) {
 div:has(> input[role='switch']) > div:nth-child(2) {
   width: 24px !important;
   height: 24px !important;
+  margin-top: 3px;
   margin-left: 3px !important;
   background-color: #fff !important;
 }

@@ -1,6 +1,11 @@
-import { toLocalDate } from '@/domain/local-date'
-import { addPlan, EMPTY_PLAN_STATE, planStateSchema, removePlan, setActivePlan, updatePlan } from '@/domain/plans/plan-state'
+import { z } from 'zod'
+import { createStore } from 'zustand/vanilla'
 
+import { toLocalDate } from '@/domain/local-date'
+import { planSchema } from '@/domain/plans/plan'
+import { addPlan, goalPeriodSchema, removePlan, selectActivePlan, setActivePlan, updatePlan } from '@/domain/plans/plan-state'
+
+import { createPersistedCollection } from './persistence/persisted-collection'
 import { createPersistedStore } from './persistence/persisted-store'
 
 import type { ReadableStore } from './persistence/persisted-store'
@@ -8,7 +13,7 @@ import type { PlanFields } from '@/domain/plans/plan'
 import type { PlanState } from '@/domain/plans/plan-state'
 import type { AppServices } from '@/services/app-services'
 
-/** Each action throws, and changes nothing, when the write fails. */
+/** Each action throws when a write fails. */
 export interface PlanStore extends ReadableStore<PlanState> {
   createPlan: (fields: PlanFields) => void
   updatePlan: (planId: string, fields: PlanFields) => void
@@ -16,15 +21,35 @@ export interface PlanStore extends ReadableStore<PlanState> {
   setActivePlan: (planId: string | null) => void
 }
 
+/** `active` is stored once for all plans, so that an interrupted write cannot leave two active. */
+const activationSchema = z.object({ activePlanId: z.uuid().nullable(), goalPeriods: z.array(goalPeriodSchema) })
+
 export function createPlanStore({ clock, createId, storage }: Pick<AppServices, 'clock' | 'createId' | 'storage'>): PlanStore {
-  const { update, ...store } = createPersistedStore(storage, { key: 'plans', schema: planStateSchema, initialState: EMPTY_PLAN_STATE })
+  const storedPlans = createPersistedCollection(storage, { keyPrefix: 'plan:', schema: planSchema.omit({ active: true }) })
+  const activation = createPersistedStore(storage, { key: 'planActivation', schema: activationSchema, initialState: { activePlanId: null, goalPeriods: [] } })
   const getToday = (): string => toLocalDate(clock.getWallTimeMs())
+
+  function readState(): PlanState {
+    const { activePlanId, goalPeriods } = activation.getState()
+    const plans = [...storedPlans.getState().values()].sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+    return { plans: plans.map(plan => ({ ...plan, active: plan.id === activePlanId })), goalPeriods }
+  }
+
+  const { setState, ...store } = createStore(readState)
+
+  function saveState(state: PlanState): void {
+    const removedPlans = store.getState().plans.filter(({ id }) => !state.plans.some(plan => plan.id === id))
+    state.plans.forEach(plan => storedPlans.put(plan))
+    activation.update({ activePlanId: selectActivePlan(state)?.id ?? null, goalPeriods: state.goalPeriods })
+    removedPlans.forEach(plan => storedPlans.remove(plan.id))
+    setState(state, true)
+  }
 
   return {
     ...store,
-    createPlan: fields => update(addPlan(store.getState(), { ...fields, id: createId(), createdAt: new Date(clock.getWallTimeMs()).toISOString() }, getToday())),
-    updatePlan: (planId, fields) => update(updatePlan(store.getState(), planId, fields, getToday())),
-    deletePlan: planId => update(removePlan(store.getState(), planId, getToday())),
-    setActivePlan: planId => update(setActivePlan(store.getState(), planId, getToday())),
+    createPlan: fields => saveState(addPlan(store.getState(), { ...fields, id: createId(), createdAt: new Date(clock.getWallTimeMs()).toISOString() }, getToday())),
+    updatePlan: (planId, fields) => saveState(updatePlan(store.getState(), planId, fields, getToday())),
+    deletePlan: planId => saveState(removePlan(store.getState(), planId, getToday())),
+    setActivePlan: planId => saveState(setActivePlan(store.getState(), planId, getToday())),
   }
 }

@@ -10,17 +10,16 @@ import type { LocalDate } from '@/domain/local-date'
 const goalSchema = planSchema.pick({ dailyTarget: true, weekdays: true })
 
 /** The goal in force from `startDate` until the next period starts; null while no plan was active. */
-const goalPeriodSchema = z.object({ startDate: localDateSchema, goal: goalSchema.nullable() })
-
-export const planStateSchema = z.object({
-  plans: z.array(planSchema),
-  /** Oldest first. Past days are judged by these, so editing or deleting a plan does not change them. */
-  goalPeriods: z.array(goalPeriodSchema),
-})
+export const goalPeriodSchema = z.object({ startDate: localDateSchema, goal: goalSchema.nullable() })
 
 export type Goal = z.infer<typeof goalSchema>
 export type GoalPeriod = z.infer<typeof goalPeriodSchema>
-export type PlanState = z.infer<typeof planStateSchema>
+
+export interface PlanState {
+  plans: Plan[]
+  /** Oldest first. Past days are judged by these, so editing or deleting a plan does not change them. */
+  goalPeriods: GoalPeriod[]
+}
 
 export const EMPTY_PLAN_STATE: PlanState = { plans: [], goalPeriods: [] }
 
