@@ -2,6 +2,7 @@ import fc from 'fast-check'
 
 import { FRAMING_PRESETS } from '@dev/synthetic-jumper/projection'
 import { createSyntheticJumper } from '@dev/synthetic-jumper/synthetic-jumper'
+import { createBystander } from '@test/bystander'
 import { createCameraRig } from '@test/fake-camera-rig'
 
 import { LANDMARK_INDEX } from './pose-frame'
@@ -14,19 +15,6 @@ const LANDSCAPE = 16 / 9
 
 function getNoseX(pose) {
   return pose.landmarks[LANDMARK_INDEX.nose].x
-}
-
-/** Walks across a landscape frame from `startMs`, nearer to the camera than the players. */
-function createBystander(startMs, durationMs) {
-  const person = createSyntheticJumper({ aspectRatio: LANDSCAPE, bodyHeight: 0.8, floorY: 0.95 })
-  return {
-    sampleFrame(timestampMs) {
-      const progress = (timestampMs - startMs) / durationMs
-      person.setInView(progress >= 0 && progress <= 1)
-      person.setFraming({ centreX: progress })
-      return person.sampleFrame(timestampMs)
-    },
-  }
 }
 
 function transformPoses(person, transformPose) {

@@ -3,6 +3,7 @@ import type { Painter } from './scene/painter'
 import type { SceneFrame } from './scene/scene'
 import type { World } from './scene/viewport'
 import type { GameId } from '@/domain/game-catalogue'
+import type { RhythmTrackId } from '@/games/rhythm/rhythm-tracks'
 import type { GameSimulation, GameState } from '@/games/simulation'
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 
@@ -31,6 +32,8 @@ export interface GameVariant<State extends GameState = GameState> {
   id: string
   name: string
   detail: string
+  /** Plays in step with the game clock. */
+  music?: RhythmTrackId
   simulation: GameSimulation<State>
 }
 

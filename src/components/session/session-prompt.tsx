@@ -2,13 +2,14 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Banner } from '@/components/ui/banner'
-import { isCameraSource } from '@/domain/session/workout-config'
+import { isCameraSource, MODE_RULES } from '@/domain/session/workout-config'
 import { useSpokenPrompt } from '@/hooks/use-speech'
 
 import { CountdownDisc } from './countdown-disc'
 import { FramingGuide } from './framing-guide'
 import { PromptCard } from './prompt-card'
 import { getFramingPrompt, getInterruptionPrompt } from './session-prompts'
+import { TwoPlayerFramingGuide } from './two-player-framing-guide'
 
 import type { SessionCamera } from '@/hooks/workout/use-session-camera'
 import type { WorkoutSession } from '@/stores/session/workout-session'
@@ -34,6 +35,8 @@ export function SessionPrompt({ session, camera, children }: PropsWithChildren<{
   function renderContent(): ReactNode {
     if (state.countdownSec !== null)
       return <CountdownDisc countdownSec={state.countdownSec} />
+    if (prompt !== null && isFraming && MODE_RULES[session.config.mode].playerCount === 2)
+      return <TwoPlayerFramingGuide prompt={prompt} poses={camera.poses} />
     if (prompt !== null)
       return isFraming ? <FramingGuide prompt={prompt} hasViewfinder={isCameraSource(state.source)} /> : <PromptCard {...prompt} />
     return children ?? (state.isFrameRateLow && (

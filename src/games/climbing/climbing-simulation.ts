@@ -30,7 +30,8 @@ const SUMMIT_POINTS = 500
 /** Each second that the summit is reached before this time earns `TIME_BONUS_PER_SEC`. */
 const PAR_TIME_MS = 240_000
 const TIME_BONUS_PER_SEC = 10
-const ENDING_DURATION_MS = 2200
+/** Long enough for the camera to settle. */
+const ENDING_DURATION_MS = 600
 
 export interface ClimbingState extends GameState {
   ledges: Ledge[]

@@ -17,7 +17,6 @@ export const COUNTDOWN_DURATION_MS = 3000
 export const BURN_DURATION_MS = 6000
 const COAST_DURATION_RANGE_MS = [3500, 5500] as const
 const GLIDE_DURATION_MS = 6000
-const ENDING_DURATION_MS = 1500
 /** The first jump from this long before a burn is its ignition. */
 const IGNITION_LEAD_MS = 900
 const IGNITION_WINDOWS = [
@@ -162,7 +161,7 @@ const PHASE_UPDATERS: Record<LaunchPhase, (state: LaunchState) => void> = {
   },
   ending: (state) => {
     state.speed = 0
-    state.isOver = state.timeMs - state.phaseStartMs >= ENDING_DURATION_MS
+    state.isOver = true
   },
 }
 

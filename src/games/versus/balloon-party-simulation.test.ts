@@ -32,6 +32,6 @@ it('pays double in the last 10 s', () => {
   expect(playJumps([0, 500, 1000].map(delayMs => FRENZY_START_MS + delayMs)).scores[0]).toBe(20)
 })
 
-it.each([[PARTY_DURATION_MS - 100, 'playing'], [PARTY_DURATION_MS + 100, 'ending']])('is, at %i ms, in the phase %s', (endMs, expectedPhase) => {
+it.each([[PARTY_DURATION_MS - 100, 'playing'], [PARTY_DURATION_MS + 100, 'decided']])('is, at %i ms, in the phase %s', (endMs, expectedPhase) => {
   expect(playJumps([500, 1000, 1500], { endMs }).phase).toBe(expectedPhase)
 })

@@ -8,20 +8,22 @@ export const PLAYER_INDICES = [0, 1] as const
 /** Indexed by `PlayerIndex`. */
 export const VERSUS_SIDES = ['left', 'right'] as const
 
-/** How long the winner is shown before the round is over. */
-const ENDING_DURATION_MS = 2200
+/** A tie-break waits this long after an apex, in case the rival's earlier one is reported later. */
+const MAX_REPORT_DELAY_MS = 300
 
 export type PlayerIndex = GameJump['playerIndex']
 export type VersusSide = typeof VERSUS_SIDES[number]
 
 export interface VersusState extends GameState {
-  phase: 'playing' | 'tieBreak' | 'ending'
+  phase: 'playing' | 'tieBreak' | 'decided'
   phaseStartMs: number
   /** Indexed by `PlayerIndex`. `score` is the higher of the two. */
   scores: [number, number]
   /** `null` until the match is decided, and for a draw. */
   winner: VersusSide | null
   isDecidedByTieBreak: boolean
+  /** Each player's first apex in the tie-break, or `Infinity`. */
+  tieBreakApexTimesMs: [number, number]
 }
 
 export interface VersusRules<State extends VersusState> {
@@ -50,20 +52,27 @@ function enterPhase(state: VersusState, phase: VersusState['phase'], effectType:
 
 function declareWinner(state: VersusState, leftLead: number): void {
   state.winner = leftLead > 0 ? 'left' : 'right'
-  enterPhase(state, 'ending', 'win')
+  enterPhase(state, 'decided', 'win')
 }
 
-/** The earlier apex wins. One from before the tie-break does not count, and two in the same camera frame cancel out. */
+/** The earlier apex wins. One from before the tie-break does not count, and two at the same time cancel out. */
 function stepTieBreak(state: VersusState, jumps: readonly GameJump[]): void {
-  const [leftTimeMs, rightTimeMs] = PLAYER_INDICES.map(playerIndex => Math.min(...jumps
-    .filter(jump => jump.playerIndex === playerIndex && jump.timeMs >= state.phaseStartMs)
-    .map(jump => jump.timeMs)))
-  if (leftTimeMs !== rightTimeMs) {
-    state.isDecidedByTieBreak = true
-    declareWinner(state, rightTimeMs - leftTimeMs)
+  const apexTimesMs = state.tieBreakApexTimesMs
+  for (const { playerIndex, timeMs } of jumps) {
+    if (timeMs >= state.phaseStartMs)
+      apexTimesMs[playerIndex] = Math.min(apexTimesMs[playerIndex], timeMs)
   }
-  else if (state.timeMs - state.phaseStartMs >= TIE_BREAK_DURATION_MS) {
-    enterPhase(state, 'ending', 'draw')
+  const firstApexTimeMs = Math.min(...apexTimesMs)
+  if (firstApexTimeMs === Infinity) {
+    if (state.timeMs - state.phaseStartMs >= TIE_BREAK_DURATION_MS)
+      enterPhase(state, 'decided', 'draw')
+  }
+  else if (apexTimesMs[0] === apexTimesMs[1]) {
+    apexTimesMs.fill(Infinity)
+  }
+  else if (state.timeMs - firstApexTimeMs >= MAX_REPORT_DELAY_MS) {
+    state.isDecidedByTieBreak = true
+    declareWinner(state, apexTimesMs[1] - apexTimesMs[0])
   }
 }
 
@@ -79,7 +88,7 @@ function stepRegularPlay<State extends VersusState>(rules: VersusRules<State>, s
     declareWinner(state, leftLead)
 }
 
-/** Adds what both Versus games share to `rules`: the winner, the tie-break and the ending. */
+/** Adds what both Versus games share to `rules`: the winner and the tie-break. */
 export function createVersusSimulation<State extends VersusState>(rules: VersusRules<State>): GameSimulation<State> {
   return {
     createState: seed => rules.createState({
@@ -89,14 +98,14 @@ export function createVersusSimulation<State extends VersusState>(rules: VersusR
       scores: [0, 0],
       winner: null,
       isDecidedByTieBreak: false,
+      tieBreakApexTimesMs: [Infinity, Infinity],
     }, seed),
     step: (state, jumps) => {
       if (state.phase === 'playing')
         stepRegularPlay(rules, state, jumps)
-      else if (state.phase === 'tieBreak')
-        stepTieBreak(state, jumps)
       else
-        state.isOver = state.timeMs - state.phaseStartMs >= ENDING_DURATION_MS
+        stepTieBreak(state, jumps)
+      state.isOver = state.phase === 'decided'
     },
   }
 }

@@ -21,7 +21,7 @@ export const climbingDefinition = defineGame<ClimbingState>({
     { icon: 'chevron-double-up', text: 'Six steady jumps make a big leap. An uneven one slips on ice.' },
     { icon: 'tent', text: 'Rest at each camp on your way to the summit.' },
   ],
-  sounds: { climb: 'hop', leap: 'powerUp', gem: 'coin', slip: 'hurt', crumble: 'shatter', rest: 'milestone', waveWarning: 'warning', caught: 'shockWave', summit: 'milestone' },
+  sounds: { climb: 'hop', leap: 'powerUp', gem: 'coin', slip: 'hurt', crumble: 'shatter', rest: 'milestone', waveWarning: 'warning', caught: 'shockWave' },
   drawScene: drawClimbingScene,
   getHud: state => ({ status: formatAltitude(state) }),
   getOutcome: state => ({

@@ -16,7 +16,7 @@ const RATINGS = [
 ]
 
 const VARIANTS = Object.values(RHYTHM_TRACKS).map(track => (
-  { id: track.id, name: track.name, detail: `${track.beatsPerMinute} BPM`, simulation: createRhythmSimulation(track) }
+  { id: track.id, name: track.name, detail: `${track.beatsPerMinute} BPM`, music: track.id, simulation: createRhythmSimulation(track) }
 ))
 
 function getOutcome({ hitCount, notes, bestCombo }: RhythmState): GameOutcome {

@@ -18,10 +18,10 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
 })
 
-export function HowToPlayCard({ instructions }: { instructions: readonly GameInstruction[] }): ReactNode {
+export function HowToPlayCard({ title = 'How to play', instructions }: { title?: string, instructions: readonly GameInstruction[] }): ReactNode {
   return (
     <Card>
-      <AppText role="heading" variant="bodyStrong">How to play</AppText>
+      <AppText role="heading" variant="bodyStrong">{title}</AppText>
       {instructions.map(({ icon, text }, index) => (
         <View key={text} style={styles.instruction}>
           <IconBadge icon={icon} tint={INSTRUCTION_TINTS[index % INSTRUCTION_TINTS.length]} />

@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useStore } from 'zustand'
 
+import { GAME_MUSIC_ASSETS } from '@/components/games/game-music-assets'
 import { GAME_SOUND_ASSETS } from '@/components/games/game-sound-assets'
 import { useServices } from '@/hooks/use-app-context'
 import { useSoundEffects } from '@/hooks/use-sound-effects'
 import { useSessionCamera } from '@/hooks/workout/use-session-camera'
+import { useSessionMusic } from '@/hooks/workout/use-session-music'
 import { useWorkoutSession } from '@/hooks/workout/use-workout-session'
 import { createGameLoop } from '@/stores/session/game-loop'
 
@@ -49,8 +51,9 @@ export function useGameRound(definition: GameDefinition, mode: 'game' | 'localVe
   const camera = useSessionCamera(session)
   const [soundAssets] = useState(() => selectSoundAssets(definition))
   const playSound = useSoundEffects(soundAssets)
+  const variant = definition.variants?.find(({ id }) => id === variantId)
   const [loop] = useState(() => {
-    const { simulation } = definition.variants?.find(variant => variant.id === variantId) ?? definition
+    const { simulation } = variant ?? definition
     return createGameLoop({ session, simulation, clock, seed: clock.getWallTimeMs() % 2 ** 31 })
   })
   const [hud, setHud] = useState(() => definition.getHud(loop.runner.state))
@@ -76,6 +79,7 @@ export function useGameRound(definition: GameDefinition, mode: 'game' | 'localVe
       playSound(finalOutcome.isVictory ? 'victory' : 'defeat')
   })
 
+  useSessionMusic(session, variant?.music && GAME_MUSIC_ASSETS[variant.music])
   useEffect(() => loop.start(effects => handleAdvance(effects)), [loop])
   useEffect(() => session.subscribe((state, previousState) => handleSessionChange(state.finishReason !== previousState.finishReason)), [session])
   useEffect(() => finishReason === 'completed' ? clock.startTimeout(() => setHasClosed(true), CLOSING_DURATION_MS) : undefined, [clock, finishReason])

@@ -18,7 +18,7 @@ import type { PlayerIndex } from '@/games/versus/versus-match'
 const FIRE_COLORS = ['#FACC15', '#F97316', '#DC2626']
 const MUZZLE_OFFSET = 70
 /** Of the left player; it is mirrored for the right. */
-const HEALTH_BAR = { outerX: 92, innerX: 282, y: 36 }
+const HEALTH_BAR = { outerX: 160, innerX: 282, y: 36 }
 const BULLET_PATH = 'M0-9A9 9 0 0 1 0 9L-58 0Z'
 const SHIELD_ICON_PATH = 'M0-9L8-6V0Q8 7 0 10Q-8 7-8 0V-6Z'
 
@@ -94,8 +94,8 @@ function drawGauges(painter: Painter, { state, timeMs }: DuelFrame, playerIndex:
       painter.drawLine(from, { x: mirrorX(interpolate(startX, innerX, fraction), playerIndex), y: barY }, style)
   }
   const isFlashing = shield === 0 && computeDecay(timeMs - lastHitTimeMs, 90) > 0
-  painter.drawRect({ x: mirrorX(156, playerIndex) - 146, y: 14, width: 292, height: 64, cornerRadius: 20 }, PANEL_COLOR)
-  painter.drawText(String(getHealthPercent(state.aircraft[playerIndex])), mirrorX(46, playerIndex), 46, { size: health === MAX_HEALTH ? 30 : 40, color: isFlashing ? '#FFFFFF' : color })
+  painter.drawRect({ x: mirrorX(191, playerIndex) - 111, y: 14, width: 222, height: 64, cornerRadius: 20 }, PANEL_COLOR)
+  painter.drawText(String(getHealthPercent(state.aircraft[playerIndex])), mirrorX(116, playerIndex), 46, { size: health === MAX_HEALTH ? 30 : 40, color: isFlashing ? '#FFFFFF' : color })
   drawBar(y, outerX, health / MAX_HEALTH, { color, strokeWidth: 20 })
   drawBar(y + 26, outerX + 18, streak.length % STREAK_PER_SHIELD / STREAK_PER_SHIELD, { color: SHIELD_COLOR, strokeWidth: 8 })
   painter.drawGroup({ x: mirrorX(outerX, playerIndex), y: y + 26 }, () => painter.drawPath(SHIELD_ICON_PATH, SHIELD_COLOR))

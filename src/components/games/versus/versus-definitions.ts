@@ -11,12 +11,13 @@ import type { AircraftDuelState } from '@/games/versus/aircraft-duel-simulation'
 import type { BalloonPartyState } from '@/games/versus/balloon-party-simulation'
 import type { VersusState } from '@/games/versus/versus-match'
 
-const MATCH_SOUNDS = { tieBreak: 'warning', win: 'milestone' } as const
-const WINNER_TITLES = { left: 'Left player wins!', right: 'Right player wins!' }
+const MATCH_SOUNDS = { tieBreak: 'warning' } as const
+const WINNER_NAMES = { left: 'Left', right: 'Right' }
 
 /** `facts` are the figures that decided the match: the left player's, then the right player's. */
-function createOutcome({ winner }: VersusState, label: string, values: string[]): GameOutcome {
-  return { title: winner ? WINNER_TITLES[winner] : 'It’s a draw', isVictory: winner !== null, facts: values.map(value => ({ label, value })) }
+function createOutcome({ winner, isDecidedByTieBreak }: VersusState, label: string, values: string[]): GameOutcome {
+  const title = winner ? `${WINNER_NAMES[winner]} wins${isDecidedByTieBreak ? ' the tie-break' : ''}!` : 'It’s a draw'
+  return { title, isVictory: winner !== null, facts: values.map(value => ({ label, value })) }
 }
 
 export const aircraftDuelDefinition = defineGame<AircraftDuelState>({
@@ -31,7 +32,7 @@ export const aircraftDuelDefinition = defineGame<AircraftDuelState>({
   sounds: { ...MATCH_SOUNDS, bullet: 'shoot', rocket: 'shockWave', hit: 'hit', block: 'pop', shield: 'powerUp', explosion: 'explosion', crate: 'shatter' },
   drawScene: drawAircraftDuelScene,
   getHud: ({ aircraft }) => ({ status: `Left ${getHealthPercent(aircraft[0])}%, right ${getHealthPercent(aircraft[1])}%` }),
-  getOutcome: state => createOutcome(state, 'Health', state.aircraft.map(aircraft => `${getHealthPercent(aircraft)}%`)),
+  getOutcome: state => createOutcome(state, 'health', state.aircraft.map(aircraft => `${getHealthPercent(aircraft)}%`)),
 })
 
 export const balloonPartyDefinition = defineGame<BalloonPartyState>({
@@ -46,5 +47,5 @@ export const balloonPartyDefinition = defineGame<BalloonPartyState>({
   sounds: { ...MATCH_SOUNDS, pump: 'hop', pop: 'pop', goldenPop: 'coin', escape: 'hurt', frenzy: 'powerUp' },
   drawScene: drawBalloonPartyScene,
   getHud: ({ scores }) => ({ status: `Left ${scores[0]}, right ${scores[1]}` }),
-  getOutcome: state => createOutcome(state, 'Points', state.scores.map(String)),
+  getOutcome: state => createOutcome(state, 'points', state.scores.map(String)),
 })

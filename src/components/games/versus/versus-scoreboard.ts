@@ -17,7 +17,7 @@ const SCRIM_COLORS = ['#160F33', '#160F33']
 
 /** Counts down regular play of `durationMs`, then the tie-break. */
 export function drawTimer(painter: Painter, { state, isReducedMotion }: SceneFrame<VersusState>, durationMs: number): void {
-  if (state.phase === 'ending')
+  if (state.phase === 'decided')
     return
   const totalMs = state.phase === 'playing' ? durationMs : TIE_BREAK_DURATION_MS
   const remainingMs = Math.max(0, totalMs - (state.timeMs - state.phaseStartMs))
