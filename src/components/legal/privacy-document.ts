@@ -30,8 +30,7 @@ export const PRIVACY_DOCUMENT: LegalDocument = {
       paragraphs: [
         'An account is needed only for cloud sync, leaderboards and duels. The server keeps your email address to send sign-in codes, and your alias. It uses your network address to limit repeated requests.',
         'With cloud sync on, it keeps your workouts and achievements for your other phones. No other player can see them.',
-        'If you join the leaderboards or play a duel, it keeps your jump counts, speed scores, friends and duel results. Other players see your alias and scores, never your email address.',
-        'If you allow notifications about duels, it keeps the token that delivers them to this phone.',
+        'If you join the leaderboards or play a duel, it keeps your jump counts, speed scores, challenges and duel results. Other players see your alias and scores, never your email address.',
       ],
     },
     {

@@ -12,6 +12,7 @@ import type { SoloGameId } from '@/domain/game-catalogue'
 import type { ReactNode } from 'react'
 
 const PRO_GAME_IDS = SOLO_GAME_IDS.filter(gameId => GAMES[gameId].requiresPro)
+const DEFAULT_FRONT_GAME_ID = 'launch'
 const FAN_DELAY_MS = 150
 const FAN_ANGLE_DEG = 10
 
@@ -50,7 +51,7 @@ function FanCard({ gameId, side, width }: { gameId: SoloGameId, side: number, wi
 export function CoverFan({ frontGameId }: { frontGameId?: string }): ReactNode {
   const { width, height } = useWindowDimensions()
   const cardWidth = Math.min(width * 0.42, height * (useIsShortScreen() ? 0.14 : 0.19))
-  const frontId = PRO_GAME_IDS.find(gameId => gameId === frontGameId) ?? PRO_GAME_IDS[1]
+  const frontId = PRO_GAME_IDS.find(gameId => gameId === frontGameId) ?? DEFAULT_FRONT_GAME_ID
   const [leftId, rightId] = PRO_GAME_IDS.filter(gameId => gameId !== frontId)
   return (
     <View aria-hidden style={[styles.fan, { height: cardWidth * 1.02 }]}>

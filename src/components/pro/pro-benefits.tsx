@@ -23,9 +23,9 @@ const styles = StyleSheet.create({
 
 export function ProBenefits({ isUnlocked }: { isUnlocked: boolean }): ReactNode {
   const { colors } = useTheme()
-  const gap = useIsShortScreen() ? spacing.sm : spacing.lg
+  const isShortScreen = useIsShortScreen()
   return (
-    <View style={{ gap }}>
+    <View style={{ gap: isShortScreen ? spacing.sm : spacing.lg }}>
       {BENEFITS.map(({ icon, title, detail }) => (
         <View key={title} accessible style={styles.row}>
           <IconBadge icon={icon} />
@@ -33,7 +33,7 @@ export function ProBenefits({ isUnlocked }: { isUnlocked: boolean }): ReactNode 
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="small" color="textSecondary">{detail}</AppText>
           </View>
-          {isUnlocked && <Icon name="check-circle" color={colors.success} />}
+          {isUnlocked && !isShortScreen && <Icon name="check-circle" color={colors.success} />}
         </View>
       ))}
     </View>

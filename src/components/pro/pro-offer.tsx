@@ -19,6 +19,7 @@ import type { ReactNode } from 'react'
 
 const styles = StyleSheet.create({
   price: { minHeight: 48, alignItems: 'center', justifyContent: 'center' },
+  billingTerms: { marginTop: spacing.sm },
   priceSkeleton: { gap: spacing.sm },
 })
 
@@ -73,7 +74,7 @@ export function ProOffer({ game, purchase }: { game: Game | undefined, purchase:
   return (
     <PaywallLayout frontGameId={game?.id} titlePrefix="Skipline" subtitle={game ? `Unlock ${game.name} and more.` : 'More to play, on every phone.'} actions={actions}>
       <ProBenefits isUnlocked={false} />
-      <AppText variant="caption" color="textSecondary" align="center">
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.billingTerms}>
         {`Charged to your ${storeName} account. To stop a renewal, cancel there at least 24 hours before it is due.`}
       </AppText>
     </PaywallLayout>
