@@ -96,6 +96,13 @@ describe('a round', () => {
     expect(screen.getByLabelText(`Final score ${workout.gameResult.score}`)).toBeOnTheScreen()
   })
 
+  it('plays a sound for each jump', async () => {
+    const app = await startRound()
+    const countdownSoundCount = app.services.soundPlayer.getPlayedEffects().length
+    await performJumps(app, 6)
+    expect(app.services.soundPlayer.getPlayedEffects().length - countdownSoundCount).toBeGreaterThanOrEqual(6)
+  })
+
   it('leaves no draft for crash recovery', async () => {
     const app = await startRound()
     await performJumps(app, 12)
@@ -122,6 +129,17 @@ describe('a round', () => {
     await performJumps(app, 10)
     await endRound()
     expect(screen.getByText(`Best ${gameResult.score}`)).toBeOnTheScreen()
+  })
+
+  it('withdraws a best score when its workout is deleted', async () => {
+    const app = await startRound()
+    await performJumps(app, 12)
+    await endRound()
+    await act(async () => router.dismissTo('/games'))
+    expect(screen.getByRole('button', { name: /^Dusk Dash, Best/ })).toBeOnTheScreen()
+
+    await act(async () => app.stores.workouts.deleteWorkout(listWorkouts(app)[0].id))
+    expect(screen.getByRole('button', { name: 'Dusk Dash, Outrun the shadow' })).toBeOnTheScreen()
   })
 
   it('waits while the player is out of view', async () => {

@@ -13,7 +13,7 @@ import type { WorkoutSession } from '@/stores/session/workout-session'
 
 export interface SavedGameWorkout {
   workout: Workout
-  /** Before this round. `null` when it was the first. */
+  /** Before this round. `null` when no earlier round has scored. */
   previousBestScore: number | null
   status: 'saved' | 'tooShort' | 'failed'
   retry: () => void

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -29,38 +28,31 @@ interface GameIntroProps {
 
 /** The height of everything but the cover: header, instructions and footer. */
 const RESERVED_HEIGHT = 440
-const COVER_HEIGHT = { min: 132, max: 340 }
+const COVER_HEIGHT = { min: 120, max: 300 }
 
 const styles = StyleSheet.create({
-  hero: { justifyContent: 'flex-end', overflow: 'hidden', borderRadius: radius.lg + spacing.sm },
-  cover: { position: 'absolute', height: '100%', aspectRatio: undefined },
-  caption: { paddingHorizontal: spacing.lg, paddingTop: spacing.huge, paddingBottom: spacing.md },
+  hero: { overflow: 'hidden', borderRadius: radius.lg + spacing.sm },
   best: { position: 'absolute', top: spacing.md, right: spacing.md },
 })
 
 /** The cover, the best score and how to play. */
 export function GameIntro({ gameId, definition, variantId, onSelectVariant, onPlay }: GameIntroProps): ReactNode {
-  const { name, tagline } = GAMES[gameId]
   const bestScore = useBestScore(gameId)
   const insets = useSafeAreaInsets()
   const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT
-  const minHeight = Math.max(COVER_HEIGHT.min, Math.min(COVER_HEIGHT.max, definition.variants ? freeHeight / 2 : freeHeight))
+  const coverHeight = Math.max(COVER_HEIGHT.min, Math.min(COVER_HEIGHT.max, definition.variants ? freeHeight / 2 : freeHeight))
 
   const footer = (
     <>
       <Button label="Play" icon="play" variant="accent" onPress={onPlay} />
-      <AppText variant="caption" color="textSecondary" align="center">Prop your phone up and step back. It starts by itself.</AppText>
+      <AppText variant="caption" color="textSecondary" align="center">Then prop your phone up and step back.</AppText>
     </>
   )
 
   return (
-    <Screen leading="close" trailing={<MuteButton />} footer={footer}>
-      <View style={[styles.hero, { minHeight }]}>
-        <GameCover gameId={gameId} style={styles.cover} />
-        <LinearGradient colors={['rgba(5, 3, 26, 0)', 'rgba(5, 3, 26, 0.86)']} style={styles.caption}>
-          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>{name}</AppText>
-          <AppText variant="small">{tagline}</AppText>
-        </LinearGradient>
+    <Screen title={GAMES[gameId].name} leading="close" trailing={<MuteButton />} footer={footer}>
+      <View style={styles.hero}>
+        <GameCover gameId={gameId} style={{ height: coverHeight, aspectRatio: undefined }} />
         {bestScore !== null && <Pill icon="trophy" tint="amber" label={`Best ${formatCount(bestScore)}`} style={styles.best} />}
       </View>
       {definition.variants && <VariantList variants={definition.variants} selectedId={variantId} onSelect={onSelectVariant} />}

@@ -25,7 +25,7 @@ const MASCOT_HEIGHT_FRACTION = 0.15
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', marginBottom: spacing.xs },
-  best: { alignSelf: 'center' },
+  best: { alignSelf: 'center', marginTop: spacing.xs },
   playAgain: { flex: 1 },
 })
 
@@ -44,7 +44,7 @@ function ScoreHero({ outcome, score, previousBestScore, isNewBest }: ScoreHeroPr
       <Mascot pose={outcome.isVictory || isNewBest ? 'cheering' : 'resting'} size={height * MASCOT_HEIGHT_FRACTION} />
       <AppText role="heading" variant="title" align="center">{outcome.title}</AppText>
       <Numeral text={formatCount(displayedScore)} aria-label={`Final score ${formatCount(score)}`} maxFontSize={80} maxWidth={width - 2 * spacing.xxl} />
-      {isNewBest && <Pill icon="trophy" tint="amber" label={previousBestScore ? `New best, up from ${formatCount(previousBestScore)}` : 'New best'} style={styles.best} />}
+      {isNewBest && <Pill icon="trophy" tint="amber" label={previousBestScore !== null ? `New best, up from ${formatCount(previousBestScore)}` : 'New best'} style={styles.best} />}
       {!isNewBest && previousBestScore !== null && <Pill icon="trophy-outline" tint="neutral" label={`Best ${formatCount(previousBestScore)}`} style={styles.best} />}
     </View>
   )
