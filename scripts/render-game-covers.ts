@@ -7,8 +7,6 @@ import { GAME_DEFINITIONS } from '@/components/games/game-registry'
 import { Painter } from '@/components/games/scene/painter'
 import { fitViewport } from '@/components/games/scene/viewport'
 import { drawSkyDefenceScene } from '@/components/games/sky-defence/sky-defence-scene'
-import { drawDuelAction } from '@/components/games/versus/aircraft-duel-scene'
-import { drawPartyAction } from '@/components/games/versus/balloon-party-scene'
 import { createGameRunner } from '@/games/game-runner'
 import { INVADER_TYPES } from '@/games/sky-defence/sky-invaders'
 import { createGamePlayer } from '@test/games/game-players'
@@ -61,15 +59,15 @@ const COVERS: Record<GameId, Cover> = {
   chase: { fileName: 'chase.jpg', jumpsPerMinute: 80, timeMs: 12_740, crop: createSoloCrop(0, 250, 390) },
   brickBreaker: { fileName: 'brick-breaker.jpg', jumpsPerMinute: 120, timeMs: 9480, crop: createSoloCrop(14, 154, 362) },
   skyDefence: { fileName: 'sky-defence.jpg', jumpsPerMinute: 120, timeMs: 700, crop: createSoloCrop(0, 304, 390), draw: drawSkyDefenceCover },
-  rhythm: { fileName: 'rhythm.jpg', jumpsPerMinute: 130, timeMs: 12_200, crop: createSoloCrop(10, 22, 370) },
+  rhythm: { fileName: 'rhythm.jpg', jumpsPerMinute: 130, timeMs: 12_200, crop: createSoloCrop(0, 112, 390) },
   climbing: { fileName: 'climbing.jpg', jumpsPerMinute: 130, timeMs: 12_200, crop: createSoloCrop(0, 160, 345) },
   launch: { fileName: 'launch.jpg', jumpsPerMinute: 130, timeMs: 53_500, crop: createSoloCrop(0, 256, 390) },
-  aircraftDuel: { fileName: 'aircraft-duel.jpg', jumpsPerMinute: 120, timeMs: 8480, crop: VERSUS_CROP, draw: drawDuelAction },
-  balloonParty: { fileName: 'balloon-party.jpg', jumpsPerMinute: 120, timeMs: 14_750, crop: VERSUS_CROP, draw: drawPartyAction },
+  aircraftDuel: { fileName: 'aircraft-duel.jpg', jumpsPerMinute: 120, timeMs: 20_000, crop: VERSUS_CROP },
+  balloonParty: { fileName: 'balloon-party.jpg', jumpsPerMinute: 120, timeMs: 14_750, crop: VERSUS_CROP },
 }
 
-function renderCover(skia: SkiaApi, { id, world, simulation, drawScene }: GameDefinition): void {
-  const { fileName, jumpsPerMinute, timeMs, crop, draw = drawScene } = COVERS[id]
+function renderCover(skia: SkiaApi, { id, world, simulation, drawScene, drawArtwork = drawScene }: GameDefinition): void {
+  const { fileName, jumpsPerMinute, timeMs, crop, draw = drawArtwork } = COVERS[id]
   const runner = createGameRunner(simulation, 1)
   playUntil(runner, createGamePlayer(id, { jumpsPerMinute, seed: 1 }), timeMs)
   const screen = world.width > world.height ? world : PHONE_SCREEN

@@ -49,6 +49,8 @@ export interface GameDefinition<State extends GameState = GameState> {
   /** The sound of each effect type. The shell plays `victory` or `defeat` itself. */
   sounds: Record<string, GameSoundName>
   drawScene: (painter: Painter, frame: SceneFrame<State>) => void
+  /** The scene without its own scoreboard and captions, for behind the end screen. By default `drawScene` is used. */
+  drawArtwork?: (painter: Painter, frame: SceneFrame<State>) => void
   getHud: (state: State) => GameHud
   getOutcome: (state: State) => GameOutcome
 }

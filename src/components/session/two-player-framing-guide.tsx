@@ -16,7 +16,7 @@ import type { ReactNode } from 'react'
 
 const styles = StyleSheet.create({
   guide: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', gap: spacing.md },
-  prompt: { width: 210, justifyContent: 'center' },
+  prompt: { width: '32%', minWidth: 180, maxWidth: 240, justifyContent: 'center' },
   zone: { flex: 1, borderWidth: 4, borderRadius: spacing.xxl },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: spacing.xl, backgroundColor: 'rgba(9, 9, 11, 0.55)' },
   tag: { position: 'absolute', bottom: -4, paddingHorizontal: spacing.md, paddingVertical: 2, borderRadius: radius.pill },
@@ -34,7 +34,7 @@ function PlayerZone({ poses, playerIndex }: { poses: PoseValues['poses'], player
   return (
     <View style={[styles.zone, { borderColor: color }]}>
       <Animated.View style={[styles.placeholder, placeholderStyle]}>
-        <Icon name="human-handsup" size={120} color={color} />
+        <Icon name="human-handsup" size={96} color={color} />
       </Animated.View>
       <View style={[styles.tag, playerIndex === 0 ? styles.leftTag : styles.rightTag, { backgroundColor: color }]}>
         <AppText variant="heading" color="onAccent" allowFontScaling={false}>{name}</AppText>

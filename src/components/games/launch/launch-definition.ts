@@ -3,7 +3,7 @@ import { PORTRAIT_WORLD } from '@/components/games/scene/viewport'
 import { MILESTONES } from '@/games/launch/launch-milestones'
 import { launchSimulation, STAGE_COUNT } from '@/games/launch/launch-simulation'
 
-import { drawLaunchScene } from './launch-scene'
+import { drawLaunchAction, drawLaunchScene } from './launch-scene'
 
 import type { GameOutcome } from '@/components/games/game-definition'
 import type { LaunchState } from '@/games/launch/launch-simulation'
@@ -42,6 +42,7 @@ export const launchDefinition = defineGame<LaunchState>({
     noFuel: 'hurt',
   },
   drawScene: drawLaunchScene,
+  drawArtwork: drawLaunchAction,
   getHud: state => ({ status: state.distance === 0 ? 'Launch pad' : `Stage ${Math.min(STAGE_COUNT, state.stageIndex + 1)}` }),
   getOutcome,
 })

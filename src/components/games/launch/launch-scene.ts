@@ -121,7 +121,8 @@ function drawFooter(painter: Painter, frame: LaunchFrame): void {
     painter.drawRect({ x: 340 - stageIndex * 15, y: 637, width: 10, height: 20, cornerRadius: 5 }, stageIndex < frame.state.stageIndex ? '#FFFFFF30' : '#FB923C')
 }
 
-export function drawLaunchScene(painter: Painter, frame: LaunchFrame): void {
+/** The scene without its prompts. */
+export function drawLaunchAction(painter: Painter, frame: LaunchFrame): void {
   const { distance } = frame.state
   const groundOffsetY = distance * GROUND_SCROLL_PER_DISTANCE
   painter.drawGroup(computeShake(frame, { liftOff: 10, perfectIgnition: 7, separation: 4, thrust: 1.5 }), () => {
@@ -133,6 +134,10 @@ export function drawLaunchScene(painter: Painter, frame: LaunchFrame): void {
     if (distance < GROUND_VISIBLE_DISTANCE)
       painter.drawGroup({ y: groundOffsetY }, () => drawExhaustCloud(painter, frame))
   })
+}
+
+export function drawLaunchScene(painter: Painter, frame: LaunchFrame): void {
+  drawLaunchAction(painter, frame)
   drawIgnitionRings(painter, frame)
   drawPrompt(painter, frame)
   drawFooter(painter, frame)

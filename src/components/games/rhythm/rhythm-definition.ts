@@ -3,7 +3,7 @@ import { PORTRAIT_WORLD } from '@/components/games/scene/viewport'
 import { createRhythmSimulation } from '@/games/rhythm/rhythm-simulation'
 import { RHYTHM_TRACKS } from '@/games/rhythm/rhythm-tracks'
 
-import { drawRhythmScene } from './rhythm-scene'
+import { drawRhythmAction, drawRhythmScene } from './rhythm-scene'
 
 import type { GameOutcome } from '@/components/games/game-definition'
 import type { RhythmState } from '@/games/rhythm/rhythm-simulation'
@@ -37,6 +37,7 @@ export const rhythmDefinition = defineGame<RhythmState>({
   // An ordinary hit is silent: its report arrives after the beat, so its sound would pull the player off it.
   sounds: { star: 'coin', multiplier: 'powerUp', comboLost: 'hurt' },
   drawScene: drawRhythmScene,
+  drawArtwork: drawRhythmAction,
   getHud: state => ({ status: RHYTHM_TRACKS[state.trackId].name }),
   getOutcome,
 })

@@ -103,11 +103,16 @@ function drawCaption(painter: Painter, frame: RhythmFrame): void {
   painter.drawText(lastJudgement.judgement === 'good' ? timingHint : text, TARGET_POSITION.x, CAPTION_Y, { size, color, outlineColor: TEXT_OUTLINE_COLOR })
 }
 
-export function drawRhythmScene(painter: Painter, frame: RhythmFrame): void {
+/** The scene without its badges and captions. */
+export function drawRhythmAction(painter: Painter, frame: RhythmFrame): void {
   const palette = RHYTHM_PALETTES[frame.state.trackId]
   drawBackdrop(painter, frame, palette)
   drawHighway(painter, frame, palette)
   drawStage(painter, frame, palette)
+}
+
+export function drawRhythmScene(painter: Painter, frame: RhythmFrame): void {
+  drawRhythmAction(painter, frame)
   drawComboBadges(painter, frame)
   drawEffects(painter, frame, EFFECT_DRAWERS)
   drawCaption(painter, frame)

@@ -34,12 +34,13 @@ export function GameStage({ round: { definition, session, camera, loop, isEndScr
   const insets = useSafeAreaInsets()
   const status = useStore(session, state => state.status)
   const isFraming = status === 'framing'
+  const drawScene = (isEndScreenVisible && definition.drawArtwork) || definition.drawScene
   const defaultInsetStyle = { ...CAMERA_INSET_SIZE, top: insets.top + spacing.sm, right: insets.right + spacing.lg }
 
   function drawFrame(painter: Painter, context: SceneContext): void {
     loop.advance()
     const frame = { ...context, state: loop.runner.state, timeMs: loop.runner.timeMs, effects: loop.runner.recentEffects }
-    definition.drawScene(painter, frame)
+    drawScene(painter, frame)
     drawOverlay?.(painter, frame)
   }
 

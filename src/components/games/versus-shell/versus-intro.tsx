@@ -21,8 +21,10 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: darkColors.background },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
-  columns: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  column: { flex: 1, gap: spacing.md },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  // The columns wrap on a tablet that ignores the landscape lock.
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
+  column: { flexGrow: 1, flexBasis: 240, justifyContent: 'space-between', gap: spacing.md },
   cover: { aspectRatio: VERSUS_COVER_ASPECT_RATIO, borderRadius: radius.lg },
 })
 
@@ -36,13 +38,16 @@ export function VersusIntro({ definition, onPlay }: { definition: GameDefinition
           <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={1.4} style={styles.title}>{GAMES[definition.id].name}</AppText>
           <MuteButton />
         </View>
-        <ScrollView contentContainerStyle={styles.columns}>
-          <View style={styles.column}>
-            <GameCover gameId={definition.id} style={styles.cover} />
-            <Button label="Play" icon="play" variant="accent" onPress={onPlay} />
-          </View>
-          <View style={styles.column}>
-            <HowToPlayCard instructions={definition.instructions} />
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.columns}>
+            <View style={styles.column}>
+              <GameCover gameId={definition.id} style={styles.cover} />
+              <Button label="Play" icon="play" variant="accent" onPress={onPlay} />
+            </View>
+            <View style={styles.column}>
+              <HowToPlayCard instructions={definition.instructions} />
+              <AppText variant="small" color="textSecondary" align="center">It starts when it sees you both.</AppText>
+            </View>
           </View>
         </ScrollView>
       </SessionOverlay>

@@ -93,6 +93,8 @@ export function VersusResult({ round: { definition, session, loop, isEndScreenVi
       {isEndScreenVisible && (
         <EndScreen actions={footer} hasConfetti={outcome.isVictory}>
           <AppText role="heading" variant="display" align="center" maxFontSizeMultiplier={1.4}>{outcome.title}</AppText>
+          {/* Above the scores, which a landscape screen has already shown and has no room to keep in view. */}
+          {savedWorkout && <NewAchievements workout={savedWorkout} />}
           <View style={styles.sides}>
             {PLAYER_INDICES.map(playerIndex => (
               <SideResultCard
@@ -104,7 +106,6 @@ export function VersusResult({ round: { definition, session, loop, isEndScreenVi
               />
             ))}
           </View>
-          {savedWorkout && <NewAchievements workout={savedWorkout} />}
         </EndScreen>
       )}
       <ConfirmDialog

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
 
 import { GameOverlay } from '@/components/games/shell/game-overlay'
 import { GameStage } from '@/components/games/shell/game-stage'
@@ -30,14 +31,17 @@ const styles = StyleSheet.create({
 /** One round for two players, from the framing guide to the result. */
 export function VersusRound({ definition, onCancel, onRematch }: VersusRoundProps): ReactNode {
   const round = useGameRound(definition, 'localVersus')
+  const isPaused = useStore(round.session, state => state.status === 'paused')
+  const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const insetHeight = INSET_HEIGHT_FRACTION * Math.min(width, height)
   const insetWidth = INSET_ASPECT_RATIO * insetHeight
-  const insetStyle = { width: insetWidth, height: insetHeight, left: (width - insetWidth) / 2, bottom: Math.max(useSafeAreaInsets().bottom, spacing.sm) }
+  // In a pause the controls take the bottom of the screen.
+  const insetPosition = isPaused ? { top: insets.top + spacing.sm } : { bottom: Math.max(insets.bottom, spacing.sm) }
 
   return (
     <View style={styles.screen}>
-      <GameStage round={round} insetStyle={insetStyle} />
+      <GameStage round={round} insetStyle={{ width: insetWidth, height: insetHeight, left: (width - insetWidth) / 2, ...insetPosition }} />
       {!round.isEndScreenVisible && (
         <GameOverlay round={round} onCancel={onCancel}>
           {/* The scene draws the scoreboard; this lets a screen reader read it. */}

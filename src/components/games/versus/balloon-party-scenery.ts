@@ -40,7 +40,7 @@ function drawFairground(painter: Painter): void {
       painter.drawPath('M-18 0Q-4-20 0-42Q4-20 18 0Z', '#FCD34D')
     })
   }
-  painter.drawRect({ x: -300, y: FLOOR_Y, width: 1300, height: 300 }, { color: createVerticalGradient(FLOOR_Y, 400, ['#7A3F6E', '#2E1650']) })
+  painter.drawRect({ x: -300, y: FLOOR_Y, width: 1300, height: 700 }, { color: createVerticalGradient(FLOOR_Y, 400, ['#7A3F6E', '#2E1650']) })
   for (let index = -12; index <= 12; index++)
     painter.drawLine({ x: ARENA_CENTRE.x + index * 44, y: FLOOR_Y }, { x: ARENA_CENTRE.x + index * 110, y: FLOOR_Y + 160 }, { color: '#1E0F3A', opacity: 0.35, strokeWidth: 1.5 })
   painter.drawLine({ x: -300, y: FLOOR_Y }, { x: 1000, y: FLOOR_Y }, { color: '#F0ABFC', opacity: 0.6, strokeWidth: 2 })

@@ -3,8 +3,8 @@ import { LANDSCAPE_WORLD } from '@/components/games/scene/viewport'
 import { aircraftDuelSimulation, getHealthPercent, STREAK_PER_SHIELD } from '@/games/versus/aircraft-duel-simulation'
 import { balloonPartySimulation } from '@/games/versus/balloon-party-simulation'
 
-import { drawAircraftDuelScene } from './aircraft-duel-scene'
-import { drawBalloonPartyScene } from './balloon-party-scene'
+import { drawAircraftDuelScene, drawDuelAction } from './aircraft-duel-scene'
+import { drawBalloonPartyScene, drawPartyAction } from './balloon-party-scene'
 
 import type { GameOutcome } from '@/components/games/game-definition'
 import type { AircraftDuelState } from '@/games/versus/aircraft-duel-simulation'
@@ -31,6 +31,7 @@ export const aircraftDuelDefinition = defineGame<AircraftDuelState>({
   ],
   sounds: { ...MATCH_SOUNDS, bullet: 'shoot', rocket: 'shockWave', hit: 'hit', block: 'pop', shield: 'powerUp', explosion: 'explosion', crate: 'shatter' },
   drawScene: drawAircraftDuelScene,
+  drawArtwork: drawDuelAction,
   getHud: ({ aircraft }) => ({ status: `Left ${getHealthPercent(aircraft[0])}%, right ${getHealthPercent(aircraft[1])}%` }),
   getOutcome: state => createOutcome(state, 'health', state.aircraft.map(aircraft => `${getHealthPercent(aircraft)}%`)),
 })
@@ -46,6 +47,7 @@ export const balloonPartyDefinition = defineGame<BalloonPartyState>({
   ],
   sounds: { ...MATCH_SOUNDS, pump: 'hop', pop: 'pop', goldenPop: 'coin', escape: 'hurt', frenzy: 'powerUp' },
   drawScene: drawBalloonPartyScene,
+  drawArtwork: drawPartyAction,
   getHud: ({ scores }) => ({ status: `Left ${scores[0]}, right ${scores[1]}` }),
   getOutcome: state => createOutcome(state, 'points', state.scores.map(String)),
 })

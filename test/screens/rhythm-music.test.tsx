@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library'
+
+import { GAME_MUSIC_ASSETS } from '@/components/games/game-music-assets'
+import { grantPro } from '@test/grant-pro'
+import { renderApp } from '@test/render-app'
+
+// Jest turns every audio file into the same value, which would hide a wrong track.
+jest.mock('@/components/games/game-music-assets', () => ({ GAME_MUSIC_ASSETS: { sunrise: 1, neon: 2, overdrive: 3 } }))
+
+/** Framing and the countdown, with a margin. */
+const START_DELAY_MS = 4500
+
+function press(role, name) {
+  return act(async () => fireEvent.press(screen.getByRole(role, { name })))
+}
+
+async function startTrack(trackName) {
+  const track = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(), getPositionMs: () => 0, setVolume: jest.fn(), release: jest.fn() }
+  const app = await renderApp({ url: '/games/rhythm', prepare: grantPro })
+  const loadMusic = jest.spyOn(app.services.soundPlayer, 'loadMusic').mockReturnValue(track)
+  await press('radio', new RegExp(trackName))
+  await press('button', 'Play')
+  await app.advanceClock(START_DELAY_MS)
+  return { track, loadMusic }
+}
+
+it('plays the track that the player picked', async () => {
+  const { track, loadMusic } = await startTrack('Neon Mile')
+  expect(loadMusic.mock.calls).toEqual([[GAME_MUSIC_ASSETS.neon, { isLooping: false }]])
+  expect(track.play).toHaveBeenCalledTimes(1)
+})
+
+it('silences the track on Mute', async () => {
+  const { track } = await startTrack('Sunrise')
+  await press('button', 'Pause')
+  await press('button', 'Mute')
+  expect(track.setVolume).toHaveBeenLastCalledWith(0)
+})
+
+it('releases the track on leaving', async () => {
+  const { track } = await startTrack('Sunrise')
+  await press('button', 'Pause')
+  await press('button', 'End')
+  await press('button', 'Done')
+  expect(track.release).toHaveBeenCalledTimes(1)
+})
