@@ -1,12 +1,8 @@
 import { expect, test } from '../support/fixtures'
+import { skipAhead } from '../support/game-steps'
 import { completeFreeJump, getLiveCount, launchWithCamera, performJumps, saveWorkout, startFreeJump, startIntervals, waitForCamera, waitForCountdownEnd } from '../support/workout-steps'
 
 const INTERVAL_CONFIG = { workSec: 20, restSec: 10, rounds: 3 }
-
-/** Without rendering in between, so that minutes pass in seconds. */
-async function skipAhead(app, durationMs) {
-  await app.page.evaluate(value => window.skipline.services.clock.advanceBy(value), durationMs)
-}
 
 async function walk(app, movement) {
   await app.page.evaluate(value => window.skipline.services.poseCamera.perform({ movement: value, repetitionCount: 4 }), movement)

@@ -1,18 +1,13 @@
 import { useEffect, useRef } from 'react'
 
 import { useServices, useStores } from './use-app-context'
-import { useProfile } from './use-profile'
 
 import type { Profile } from '@/domain/profile'
 import type { SoundAsset, SoundEffect } from '@/services/sound/sound-player'
 
+/** 0 while sound is off. */
 export function getSoundVolume(profile: Profile): number {
   return profile.soundOn ? profile.soundVolume : 0
-}
-
-/** 0 while sound is off. */
-export function useSoundVolume(): number {
-  return getSoundVolume(useProfile())
 }
 
 /** Loads `assets`, which must be a constant, while mounted. The returned function plays one at the user's volume. */

@@ -164,6 +164,16 @@ describe('modes', () => {
     expect(screen.getByLabelText('50 jumps')).toBeOnTheScreen()
   })
 
+  it('opens the Summary of a duel that another screen interrupted, once that screen closes', async () => {
+    const { advanceClock, performJumps } = await renderLiveWorkout(DUEL_QUERY)
+    await advanceClock(COUNTDOWN_MS)
+    await performJumps(12)
+    await act(async () => router.push('/workout/interval'))
+    expect(screen).toHavePathname('/workout/interval')
+    await act(async () => router.back())
+    expect(screen).toHavePathname('/workout/summary')
+  })
+
   it('offers no Pause in a duel, and asks before ending it', async () => {
     const { advanceClock } = await renderLiveWorkout(DUEL_QUERY)
     await advanceClock(COUNTDOWN_MS)

@@ -10,6 +10,8 @@ import type { JumpSource } from '@contracts/workout'
 
 /** A framing issue is shown once it has held this long, so that the guide does not flicker. */
 const ISSUE_DEBOUNCE_MS = 400
+/** The phone has been moving for about this long when it is reported as carried. */
+const CARRY_DETECTION_LATENCY_MS = 400
 
 export type SessionEvent
   = | { type: 'tick' }
@@ -41,7 +43,7 @@ function setPhoneCarried(state: SessionState, isCarried: boolean): void {
   if (isCarried === isPhoneCarried(state) || !isCameraSource(state.source))
     return
   state.carriedSpan = isCarried
-    ? { startMs: state.nowMs, endMs: Infinity }
+    ? { startMs: state.nowMs - CARRY_DETECTION_LATENCY_MS, endMs: Infinity }
     : { startMs: state.carriedSpan?.startMs ?? state.nowMs, endMs: state.nowMs }
 }
 

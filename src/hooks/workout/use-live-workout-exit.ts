@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router'
+import { useIsFocused, useRouter } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useStore } from 'zustand'
 
@@ -6,6 +6,7 @@ import { MODE_RULES } from '@/domain/session/workout-config'
 import { useServices } from '@/hooks/use-app-context'
 import { useGoBack } from '@/hooks/use-go-back'
 import { useLeaveGuard } from '@/hooks/use-leave-guard'
+import { showToast } from '@/stores/toast-store'
 
 import { getSummaryHref } from './use-start-workout'
 
@@ -31,6 +32,7 @@ export interface LiveWorkoutExit {
 export function useLiveWorkoutExit(session: WorkoutSession): LiveWorkoutExit {
   const router = useRouter()
   const goBack = useGoBack()
+  const isFocused = useIsFocused()
   const { clock } = useServices()
   const finishReason = useStore(session, state => state.finishReason)
   const [isAsking, setIsAsking] = useState(false)
@@ -44,11 +46,15 @@ export function useLiveWorkoutExit(session: WorkoutSession): LiveWorkoutExit {
   const openSummary = useEffectEvent(() => leave(() => router.replace(getSummaryHref(session.id))))
 
   useEffect(() => {
+    // router.replace acts on the screen in front, which may be one that opened over the workout.
+    if (finishReason === null || !isFocused)
+      return
     if (finishReason === 'completed')
       return clock.startTimeout(() => openSummary(), SUMMARY_DELAY_MS)
-    if (finishReason !== null)
-      openSummary()
-  }, [clock, finishReason])
+    if (finishReason === 'interrupted')
+      showToast('The duel was interrupted, so your count so far stands.', 'error')
+    openSummary()
+  }, [clock, finishReason, isFocused])
 
   return {
     isConfirming: isAsking && finishReason === null,

@@ -8,8 +8,8 @@ function startCheckpointedSession(config = { mode: 'free' }) {
   const driver = createSessionDriver(config)
   const storage = createMemoryStorage()
   const drafts = createDraftStore(storage)
-  startCheckpoints(driver.session, drafts, driver.clock)
-  return { ...driver, storage, drafts, recoverDraft: () => createDraftStore(storage).getState().get(driver.session.id) }
+  const stopCheckpoints = startCheckpoints(driver.session, drafts, driver.clock)
+  return { ...driver, storage, drafts, stopCheckpoints, recoverDraft: () => createDraftStore(storage).getState().get(driver.session.id) }
 }
 
 it('writes nothing before the workout starts', () => {
@@ -51,11 +51,19 @@ it('keeps the draft in memory when storage is full', () => {
   expect(drafts.getState().get(session.id).recording.jumpTimesMs).toHaveLength(12)
 })
 
+it('writes the latest jumps when it is stopped mid-workout', () => {
+  const { jump, stopCheckpoints, recoverDraft } = startCheckpointedSession()
+  jump(3)
+  stopCheckpoints()
+  expect(recoverDraft().recording.jumpTimesMs).toHaveLength(3)
+})
+
 it('does not recover a removed draft', () => {
-  const { clock, session, drafts, jump, recoverDraft } = startCheckpointedSession()
+  const { clock, session, drafts, jump, stopCheckpoints, recoverDraft } = startCheckpointedSession()
   jump(12)
   session.finish('user')
   drafts.remove(session.id)
   clock.advanceBy(10_000)
+  stopCheckpoints()
   expect(recoverDraft()).toBeUndefined()
 })

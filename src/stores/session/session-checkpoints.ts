@@ -33,5 +33,8 @@ export function startCheckpoints(session: WorkoutSession, drafts: DraftStore, cl
   return () => {
     cancelInterval()
     unsubscribe()
+    // The screen went away mid-workout. A draft that was saved or discarded must stay removed.
+    if (drafts.getState().has(session.id))
+      writeCheckpoint()
   }
 }

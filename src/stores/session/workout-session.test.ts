@@ -132,6 +132,15 @@ describe('counting', () => {
     expect(session.getState()).toMatchObject({ isPhoneCarried: true, jumpCount: 1 })
   })
 
+  it('ignores a jump caused by the pick-up just before it is detected', () => {
+    const { clock, session } = startRunning(FREE)
+    clock.advanceBy(5000)
+    session.handlePhoneMotion({ timestampMs: 0, x: 0, y: 1, z: 0 })
+    session.handlePhoneMotion({ timestampMs: 200, x: 0, y: 0.5, z: 0.8 })
+    session.addJump(clock.getMonotonicMs() - 200)
+    expect(session.getState().jumpCount).toBe(1)
+  })
+
   it('reports a jump on the workout clock, without the time spent paused', () => {
     const { clock, session, advanceUntilStatus } = startRunning(GAME)
     const listener = jest.fn()

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text'
 import { IconButton } from '@/components/ui/icon-button'
 import { describeWorkoutConfig, getWorkoutTitle } from '@/components/workout/workout-labels'
 import { palette } from '@/theme/colors'
-import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 
 import { LiveBanner } from './live-banner'
 import { LiveFigures } from './live-figures'
@@ -15,7 +15,7 @@ import type { LiveWorkoutConfig } from '@/domain/session/workout-params'
 import type { ReactNode } from 'react'
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: MIN_TARGET_SIZE + spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
   subtitle: { color: palette.neutral[200] },
 })
@@ -30,7 +30,7 @@ export function LiveHeading({ state, config, onClose }: { state: SessionSnapshot
       </>
     )
   }
-  const textProps = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const
   return (
     <View style={styles.header}>
       <IconButton icon="close" label="Close" onPress={onClose} />

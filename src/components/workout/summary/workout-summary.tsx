@@ -79,8 +79,8 @@ export function WorkoutSummary({ workout, isRecovered }: { workout: Workout, isR
           <WorkoutHero workout={workout} records={records} />
         </View>
         <WorkoutStatsCard workout={workout} />
-        <NewAchievements workout={workout} />
         <PaceCard workout={workout} />
+        <NewAchievements workout={workout} />
       </Screen>
       {!isRecovered && <Confetti />}
       <ConfirmDialog
