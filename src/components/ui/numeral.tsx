@@ -13,7 +13,7 @@ interface NumeralProps extends Omit<AppTextProps, 'variant' | 'children'> {
 /** Advance widths of Inter ExtraBold's tabular figures and punctuation, in em. */
 const DIGIT_WIDTH_EM = 0.65
 const SEPARATOR_WIDTH_EM = 0.28
-const LETTER_SPACING_EM = -0.035
+const LETTER_SPACING_EM = -0.022
 const LINE_HEIGHT_EM = 1.15
 
 /** A large figure that shrinks to fit `maxWidth` and ignores the system text size. */
