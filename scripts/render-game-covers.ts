@@ -3,6 +3,7 @@
 import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
+import { drawClimbingAction } from '@/components/games/climbing/climbing-scene'
 import { GAME_DEFINITIONS } from '@/components/games/game-registry'
 import { Painter } from '@/components/games/scene/painter'
 import { fitViewport } from '@/components/games/scene/viewport'
@@ -18,6 +19,7 @@ import type { Rect } from '@/components/games/scene/painter'
 import type { SceneFrame } from '@/components/games/scene/scene'
 import type { SkiaApi } from '@/components/games/scene/skia-resources'
 import type { GameId } from '@/domain/game-catalogue'
+import type { ClimbingState } from '@/games/climbing/climbing-simulation'
 import type { SkyDefenceState } from '@/games/sky-defence/sky-defence-state'
 import type { ImageFormat } from '@shopify/react-native-skia'
 
@@ -53,14 +55,19 @@ function drawSkyDefenceCover(painter: Painter, frame: SceneFrame<SkyDefenceState
   drawSkyDefenceScene(painter, { ...frame, state, effects })
 }
 
+/** The tide ebbs at a camp, so it is raised into the crop. */
+function drawClimbingCover(painter: Painter, frame: SceneFrame<ClimbingState>): void {
+  drawClimbingAction(painter, { ...frame, state: { ...frame.state, tideHeight: frame.state.ledgeIndex - 2.1 } })
+}
+
 const VERSUS_CROP = { x: 33, y: 62, width: 624, height: 312 }
 
 const COVERS: Record<GameId, Cover> = {
   chase: { fileName: 'chase.jpg', jumpsPerMinute: 80, timeMs: 12_740, crop: createSoloCrop(0, 250, 390) },
   brickBreaker: { fileName: 'brick-breaker.jpg', jumpsPerMinute: 120, timeMs: 9480, crop: createSoloCrop(14, 154, 362) },
   skyDefence: { fileName: 'sky-defence.jpg', jumpsPerMinute: 120, timeMs: 700, crop: createSoloCrop(0, 304, 390), draw: drawSkyDefenceCover },
-  rhythm: { fileName: 'rhythm.jpg', jumpsPerMinute: 130, timeMs: 12_200, crop: createSoloCrop(0, 112, 390) },
-  climbing: { fileName: 'climbing.jpg', jumpsPerMinute: 130, timeMs: 12_200, crop: createSoloCrop(0, 160, 345) },
+  rhythm: { fileName: 'rhythm.jpg', jumpsPerMinute: 130, timeMs: 12_200, crop: createSoloCrop(0, 76, 390) },
+  climbing: { fileName: 'climbing.jpg', jumpsPerMinute: 130, timeMs: 28_800, crop: createSoloCrop(0, 252, 390), draw: drawClimbingCover },
   launch: { fileName: 'launch.jpg', jumpsPerMinute: 130, timeMs: 53_500, crop: createSoloCrop(0, 256, 390) },
   aircraftDuel: { fileName: 'aircraft-duel.jpg', jumpsPerMinute: 120, timeMs: 20_000, crop: VERSUS_CROP },
   balloonParty: { fileName: 'balloon-party.jpg', jumpsPerMinute: 120, timeMs: 14_750, crop: VERSUS_CROP },

@@ -2,7 +2,7 @@ import { createSteadyPlayer, playRound } from '@test/games/simulated-player'
 import { BALANCE_SEEDS, describeSimulationProperties } from '@test/games/simulation-suites'
 import { createRhythmPlayer, createScriptedPlayer } from '@test/games/timed-players'
 
-import { createRhythmSimulation } from './rhythm-simulation'
+import { computeAccuracy, createRhythmSimulation } from './rhythm-simulation'
 import { RHYTHM_TRACKS } from './rhythm-tracks'
 
 describe.each(Object.values(RHYTHM_TRACKS))('$name', (track) => {
@@ -65,6 +65,12 @@ describe('rules', () => {
   it('breaks the combo on a jump between notes', () => {
     const beats = [...COUNT_IN_BEATS, ...listBeats(FIRST_NOTE_BEAT, 5), FIRST_NOTE_BEAT + 4.5, ...listBeats(FIRST_NOTE_BEAT + 5, 3)]
     expect(playBeats(beats).bestCombo).toBe(5)
+  })
+
+  it('gives a low accuracy for hitting every note by jumping twice per beat', () => {
+    const state = playBeats([...COUNT_IN_BEATS, ...listBeats(2 * FIRST_NOTE_BEAT, 270).map(halfBeat => halfBeat / 2)])
+    expect(state.hitCount).toBe(state.notes.length)
+    expect(computeAccuracy(state)).toBeLessThan(0.6)
   })
 
   it('keeps the combo of a player who skips on through the rest', () => {

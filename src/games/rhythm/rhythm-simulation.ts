@@ -47,6 +47,7 @@ export interface RhythmState extends GameState {
   combo: number
   bestCombo: number
   hitCount: number
+  offBeatCount: number
   /** `errorMs` is negative for an early jump. */
   lastJudgement: { judgement: Judgement, errorMs: number, timeMs: number } | null
   /** Game time of the step that received the latest jump. */
@@ -55,6 +56,11 @@ export interface RhythmState extends GameState {
 
 export function getMultiplier(combo: number): number {
   return Math.min(MAX_MULTIPLIER, 1 + Math.floor(combo / COMBO_PER_MULTIPLIER))
+}
+
+/** 0 to 1. Off-beat jumps count against it, since jumping at random also hits about half of the notes. */
+export function computeAccuracy({ hitCount, offBeatCount, notes }: RhythmState): number {
+  return hitCount / (notes.length + offBeatCount)
 }
 
 export function getSectionKind(state: RhythmState, timeMs: number): SectionKind {
@@ -89,6 +95,7 @@ function createState(track: RhythmTrack, seed: number): RhythmState {
     combo: 0,
     bestCombo: 0,
     hitCount: 0,
+    offBeatCount: 0,
     lastJudgement: null,
     lastInputTimeMs: -Infinity,
   }
@@ -120,10 +127,13 @@ function judgeJump(state: RhythmState, jumpTimeMs: number): void {
   const trackTimeMs = jumpTimeMs - state.offsetMs
   const note = state.notes.find(({ timeMs, judgement }) => judgement === null && Math.abs(trackTimeMs - timeMs) <= MAX_HIT_ERROR_MS)
   const sectionKind = getSectionKind(state, trackTimeMs + MAX_HIT_ERROR_MS)
-  if (note)
+  if (note) {
     hitNote(state, note, trackTimeMs - note.timeMs)
-  else if (sectionKind === 'verse' || sectionKind === 'chorus')
+  }
+  else if (sectionKind === 'verse' || sectionKind === 'chorus') {
+    state.offBeatCount += 1
     breakCombo(state, 'offBeat')
+  }
 }
 
 /** A player who sits out the count-in is calibrated on their first jumps in the track. */

@@ -4,7 +4,7 @@ import { formatCount } from '@/domain/format'
 import { METRES_PER_LEDGE } from '@/games/climbing/climbing-course'
 import { climbingSimulation } from '@/games/climbing/climbing-simulation'
 
-import { drawClimbingScene } from './climbing-scene'
+import { drawClimbingAction, drawClimbingScene } from './climbing-scene'
 
 import type { ClimbingState } from '@/games/climbing/climbing-simulation'
 
@@ -23,6 +23,7 @@ export const climbingDefinition = defineGame<ClimbingState>({
   ],
   sounds: { climb: 'hop', leap: 'powerUp', gem: 'coin', slip: 'hurt', crumble: 'shatter', rest: 'milestone', waveWarning: 'warning', caught: 'shockWave' },
   drawScene: drawClimbingScene,
+  drawArtwork: drawClimbingAction,
   getHud: state => ({ status: formatAltitude(state) }),
   getOutcome: state => ({
     title: state.outcome === 'summit' ? 'You reached the summit!' : 'The tide caught you',

@@ -133,7 +133,8 @@ function drawPrompt(painter: Painter, { state }: ClimbingFrame): void {
   }
 }
 
-export function drawClimbingScene(painter: Painter, frame: ClimbingFrame): void {
+/** The scene without its meters and prompts. */
+export function drawClimbingAction(painter: Painter, frame: ClimbingFrame): void {
   const { state } = frame
   const isCaught = state.outcome === 'caught'
   drawBackdrop(painter, frame)
@@ -148,9 +149,13 @@ export function drawClimbingScene(painter: Painter, frame: ClimbingFrame): void 
     drawTide(painter, frame, () => isCaught && drawSwimmer(painter, frame))
   })
   drawSnowfall(painter, frame)
+}
+
+export function drawClimbingScene(painter: Painter, frame: ClimbingFrame): void {
+  drawClimbingAction(painter, frame)
   drawSky(painter, { ...frame.viewport, height: HUD_SHADE_HEIGHT }, HUD_SHADE_COLORS)
   drawProgressTrack(painter, frame)
-  if (state.outcome === null) {
+  if (frame.state.outcome === null) {
     drawSteadyMeter(painter, frame)
     drawPrompt(painter, frame)
   }

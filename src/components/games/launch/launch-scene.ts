@@ -20,7 +20,7 @@ const GROUND_VISIBLE_DISTANCE = 75
 const TARGET_RING_RADIUS = 112
 const MILESTONE_HIGHLIGHT_MS = 2400
 
-const IGNITION_TEXTS: Record<Ignition, string> = { perfect: 'Perfect ignition!', good: 'Good ignition', early: 'Too early', late: 'Late ignition' }
+const IGNITION_TEXTS: Record<Ignition, string> = { perfect: 'Perfect ignition!', good: 'Good ignition', early: 'Early ignition', late: 'Late ignition' }
 
 interface Prompt {
   title: string

@@ -1,6 +1,6 @@
 import { defineGame } from '@/components/games/game-definition'
 import { PORTRAIT_WORLD } from '@/components/games/scene/viewport'
-import { createRhythmSimulation } from '@/games/rhythm/rhythm-simulation'
+import { computeAccuracy, createRhythmSimulation } from '@/games/rhythm/rhythm-simulation'
 import { RHYTHM_TRACKS } from '@/games/rhythm/rhythm-tracks'
 
 import { drawRhythmAction, drawRhythmScene } from './rhythm-scene'
@@ -9,18 +9,19 @@ import type { GameOutcome } from '@/components/games/game-definition'
 import type { RhythmState } from '@/games/rhythm/rhythm-simulation'
 
 const RATINGS = [
-  { minHitFraction: 1, title: 'Every note!', isVictory: true },
-  { minHitFraction: 0.85, title: 'Showstopper!', isVictory: true },
-  { minHitFraction: 0.6, title: 'In the groove!', isVictory: true },
-  { minHitFraction: 0, title: 'Keep practising', isVictory: false },
+  { minAccuracy: 1, title: 'Flawless!', isVictory: true },
+  { minAccuracy: 0.85, title: 'Showstopper!', isVictory: true },
+  { minAccuracy: 0.6, title: 'In the groove!', isVictory: true },
+  { minAccuracy: 0, title: 'Keep practising', isVictory: false },
 ]
 
 const VARIANTS = Object.values(RHYTHM_TRACKS).map(track => (
   { id: track.id, name: track.name, detail: `${track.beatsPerMinute} BPM`, music: track.id, simulation: createRhythmSimulation(track) }
 ))
 
-function getOutcome({ hitCount, notes, bestCombo }: RhythmState): GameOutcome {
-  const { title, isVictory } = RATINGS.find(rating => hitCount / notes.length >= rating.minHitFraction)!
+function getOutcome(state: RhythmState): GameOutcome {
+  const { hitCount, notes, bestCombo } = state
+  const { title, isVictory } = RATINGS.find(rating => computeAccuracy(state) >= rating.minAccuracy)!
   return { title, isVictory, facts: [{ label: 'Notes hit', value: `${hitCount}/${notes.length}` }, { label: 'Best combo', value: String(bestCombo) }] }
 }
 

@@ -23,8 +23,8 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center' },
   // The columns wrap on a tablet that ignores the landscape lock.
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
-  column: { flexGrow: 1, flexBasis: 240, justifyContent: 'space-between', gap: spacing.md },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  column: { flexGrow: 1, flexBasis: 240, gap: spacing.md },
   cover: { aspectRatio: VERSUS_COVER_ASPECT_RATIO, borderRadius: radius.lg },
 })
 
@@ -46,7 +46,6 @@ export function VersusIntro({ definition, onPlay }: { definition: GameDefinition
             </View>
             <View style={styles.column}>
               <HowToPlayCard instructions={definition.instructions} />
-              <AppText variant="small" color="textSecondary" align="center">It starts when it sees you both.</AppText>
             </View>
           </View>
         </ScrollView>

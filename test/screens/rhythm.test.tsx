@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
 import { GAME_MUSIC_ASSETS } from '@/components/games/game-music-assets'
+import { RHYTHM_TRACKS } from '@/games/rhythm/rhythm-tracks'
 import { grantPro } from '@test/grant-pro'
 import { renderApp } from '@test/render-app'
 
@@ -21,13 +22,21 @@ async function startTrack(trackName) {
   await press('radio', new RegExp(trackName))
   await press('button', 'Play')
   await app.advanceClock(START_DELAY_MS)
-  return { track, loadMusic }
+  return { ...app, track, loadMusic }
 }
 
 it('plays the track that the player picked', async () => {
   const { track, loadMusic } = await startTrack('Neon Mile')
   expect(loadMusic.mock.calls).toEqual([[GAME_MUSIC_ASSETS.neon, { isLooping: false }]])
   expect(track.play).toHaveBeenCalledTimes(1)
+})
+
+it('hits every note of Sunrise for a jumper seen by the camera at its tempo', async () => {
+  const { services, advanceClock } = await startTrack('Sunrise')
+  services.poseCamera.jumpEndlessly({ pacePerMin: RHYTHM_TRACKS.sunrise.beatsPerMinute })
+  await advanceClock(92_000)
+  await advanceClock(3000)
+  expect(screen.getByLabelText('Notes hit: 111/111')).toBeOnTheScreen()
 })
 
 it('silences the track on Mute', async () => {
