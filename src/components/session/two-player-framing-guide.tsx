@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
 import { SIDE_STYLES } from '@/components/games/versus/versus-sides'
@@ -15,7 +15,8 @@ import type { PoseValues } from '@/hooks/use-pose-values'
 import type { ReactNode } from 'react'
 
 const styles = StyleSheet.create({
-  guide: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', gap: spacing.md },
+  zones: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1, alignSelf: 'stretch', alignItems: 'center', gap: spacing.md },
   prompt: { width: '32%', minWidth: 180, maxWidth: 240, justifyContent: 'center' },
   zone: { flex: 1, borderWidth: 4, borderRadius: spacing.xxl },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: spacing.xl, backgroundColor: 'rgba(9, 9, 11, 0.55)' },
@@ -43,13 +44,18 @@ function PlayerZone({ poses, playerIndex }: { poses: PoseValues['poses'], player
   )
 }
 
-/** A zone for each player, with what to fix between them. */
+/** A zone for each player, with what to fix between them, or above them on a tablet that ignores the landscape lock. */
 export function TwoPlayerFramingGuide({ prompt, poses }: { prompt: PromptContent, poses: PoseValues['poses'] }): ReactNode {
+  const { width, height } = useWindowDimensions()
+  const isLandscape = width > height
   return (
-    <View style={styles.guide}>
-      <PlayerZone poses={poses} playerIndex={0} />
-      <View style={styles.prompt}><PromptCard {...prompt} /></View>
-      <PlayerZone poses={poses} playerIndex={1} />
+    <View style={styles.column}>
+      {!isLandscape && <PromptCard {...prompt} />}
+      <View style={styles.zones}>
+        <PlayerZone poses={poses} playerIndex={0} />
+        {isLandscape && <View style={styles.prompt}><PromptCard {...prompt} /></View>}
+        <PlayerZone poses={poses} playerIndex={1} />
+      </View>
     </View>
   )
 }
