@@ -39,6 +39,13 @@ const config: ExpoConfig = {
       NSHealthUpdateUsageDescription: 'Skipline saves your jump rope workouts and their calories to Health.',
     }],
     'react-native-health-connect',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['./plugins/with-game-service', {
+      gameCenterLeaderboardIds: process.env.GAME_CENTER_LEADERBOARD_IDS,
+      playGamesApplicationId: process.env.PLAY_GAMES_APPLICATION_ID,
+      playGamesClientId: process.env.PLAY_GAMES_CLIENT_ID,
+      playGamesLeaderboardIds: process.env.PLAY_GAMES_LEADERBOARD_IDS,
+    }],
     './plugins/with-local-notifications-only',
     ['expo-notifications', { icon: './src/assets/images/notification-icon.png', color: '#F97316' }],
     ['expo-sensors', { motionPermission: 'Skipline counts jumps from your earbuds’ motion, and stops counting while you carry your phone.' }],

@@ -17,8 +17,8 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 /** Live Workout, one second after its camera has started. `query` holds the route's parameters. */
-export async function renderLiveWorkout(query = 'source=frontCam') {
-  const app = await renderApp({ url: `/workout/live?${query}`, prepare: allowCamera })
+export async function renderLiveWorkout(query = 'source=frontCam', prepare = allowCamera) {
+  const app = await renderApp({ url: `/workout/live?${query}`, prepare })
   await app.advanceClock(1000)
   return {
     ...app,

@@ -18,5 +18,7 @@ export interface PreviewHandle {
 declare global {
   interface Window {
     skipline: PreviewHandle
+    /** Set by Playwright before the page loads, to point it at a throwaway server. */
+    skiplineApiUrl?: string
   }
 }

@@ -5,6 +5,7 @@ import { useStores } from '@/hooks/use-app-context'
 import { BillingSection } from '@dev/control-panel/billing-section'
 import { CameraSection } from '@dev/control-panel/camera-section'
 import { ControlPanel } from '@dev/control-panel/control-panel'
+import { GameServiceSection } from '@dev/control-panel/game-service-section'
 import { HealthSection } from '@dev/control-panel/health-section'
 import { NotificationSection } from '@dev/control-panel/notification-section'
 import { PanelChoice } from '@dev/control-panel/panel-controls'
@@ -33,6 +34,7 @@ export function PreviewPanel({ services, storage, clockDriver, cameraInput }: Om
       <HealthSection healthStore={services.healthStore} />
       <SeedSection />
       <BillingSection billing={services.billing} />
+      <GameServiceSection gameService={services.gameService} />
       <NotificationSection services={services} />
     </ControlPanel>
   )

@@ -2,6 +2,7 @@ import { registerApp } from '@/register-app'
 import { systemClock } from '@/services/clock/system-clock'
 import { createNativeSoundPlayer } from '@/services/sound/native-sound-player'
 import { nativeSpeech } from '@/services/speech/native-speech'
+import { getDevApiUrl } from '@dev/stand-ins/stand-in-api-connection'
 import { createStandInServices } from '@dev/stand-ins/stand-in-services'
 
 import { startClockDriver } from './clock-driver'
@@ -18,7 +19,8 @@ const storeAccountStorage: StoreAccountStorage = {
 }
 
 export function registerPreview(storage: BrowserStorage): void {
-  const services = createStandInServices({ storage, storeAccountStorage, wallTimeMs: Date.now() })
+  const apiUrl = window.skiplineApiUrl ?? getDevApiUrl(location.hostname)
+  const services = createStandInServices({ storage, apiUrl, logPushCall: console.log, storeAccountStorage, wallTimeMs: Date.now() })
   // expo-audio and expo-speech also run in a browser. An automated one stays silent.
   if (!navigator.webdriver) {
     services.soundPlayer.connectOutput(createNativeSoundPlayer(systemClock))

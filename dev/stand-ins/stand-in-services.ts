@@ -3,7 +3,10 @@ import { createManualClock } from '@test/manual-clock'
 import { createMemoryStorage } from '@test/memory-storage'
 
 import { createStandInCamera } from './camera/stand-in-camera'
+import { createFakeGameService } from './fake-game-service'
 import { createFakeHealthStore } from './fake-health-store'
+import { createFakePushService } from './fake-push-service'
+import { createStandInApiConnection } from './stand-in-api-connection'
 import { createStandInSoundPlayer, createStandInSpeech } from './stand-in-audio'
 import { createStandInFileSharing } from './stand-in-file-sharing'
 import { createStandInNetworkStatus } from './stand-in-network-status'
@@ -12,7 +15,9 @@ import { createStandInAppActivity, createStandInKeepAwake, createStandInPhoneMot
 import { createStandInReminderScheduler } from './stand-in-reminder-scheduler'
 import { createStandInScreenOrientation } from './stand-in-screen-orientation'
 import { createStandInSystemSettings } from './stand-in-system-settings'
+import { createStandInTextSharing } from './stand-in-text-sharing'
 import { StandInTimePicker } from './stand-in-time-picker'
+import { createStandInTokenStorage } from './stand-in-token-storage'
 
 import type { AppServices } from '@/services/app-services'
 import type { KeyValueStorage } from '@/services/storage/key-value-storage'
@@ -20,7 +25,10 @@ import type { StoreAccountStorage } from '@test/fake-billing'
 
 export interface StandInOptions {
   storage: KeyValueStorage
-  /** Holds the fake store's account. Defaults to memory. */
+  /** Without it, every request fails. */
+  apiUrl?: string
+  logPushCall?: (message: string) => void
+  /** Holds the fake store's account and the keychain, which outlive `storage`. Defaults to memory. */
   storeAccountStorage?: StoreAccountStorage
   wallTimeMs: number
 }
@@ -29,28 +37,33 @@ export interface StandInOptions {
 export type StandInServices = ReturnType<typeof createStandInServices>
 
 /** Stand-ins for every service, for the preview and for screen tests. */
-export function createStandInServices({ storage, storeAccountStorage = createMemoryStorage(), wallTimeMs }: StandInOptions) {
+export function createStandInServices({ storage, apiUrl, logPushCall, storeAccountStorage = createMemoryStorage(), wallTimeMs }: StandInOptions) {
   const clock = createManualClock(wallTimeMs)
   const createId = (): string => crypto.randomUUID()
   const networkStatus = createStandInNetworkStatus()
   return {
+    apiConnection: createStandInApiConnection(networkStatus, apiUrl),
     appActivity: createStandInAppActivity(),
     billing: createFakeBilling({ clock, createId, networkStatus, accountStorage: storeAccountStorage }),
     clock,
     createId,
     fileSharing: createStandInFileSharing(),
+    gameService: createFakeGameService(networkStatus),
     healthStore: createFakeHealthStore(),
     keepAwake: createStandInKeepAwake(),
     networkStatus,
     notifications: createStandInNotifications(),
     poseCamera: createStandInCamera(clock),
     phoneMotion: createStandInPhoneMotion(clock),
+    pushService: createFakePushService(logPushCall),
     screenOrientation: createStandInScreenOrientation(),
     reminderScheduler: createStandInReminderScheduler(),
     soundPlayer: createStandInSoundPlayer(),
     speech: createStandInSpeech(),
     storage,
     systemSettings: createStandInSystemSettings(),
+    textSharing: createStandInTextSharing(),
     timePicker: { View: StandInTimePicker },
+    tokenStorage: createStandInTokenStorage(storeAccountStorage),
   } satisfies AppServices
 }

@@ -1,8 +1,10 @@
+import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 
 import { AppReactContext } from '@/hooks/use-app-context'
 import { createRevocableStorage } from '@/services/storage/revocable-storage'
 import { createAppStores } from '@/stores/app-stores'
+import { signOut } from '@/sync/account/session'
 import { startBackgroundTasks } from '@/sync/background-tasks'
 
 import type { AppServices } from '@/services/app-services'
@@ -22,9 +24,14 @@ export function AppContextProvider({ services, children }: PropsWithChildren<{ s
 
   function resetAppData(): void {
     context.revokeStorage()
+    signOut(context)
     services.storage.clearAll()
     setContext(openAppContext(services))
   }
 
-  return <AppReactContext value={{ services: context.services, stores: context.stores, resetAppData }}>{children}</AppReactContext>
+  return (
+    <AppReactContext value={{ services: context.services, stores: context.stores, resetAppData }}>
+      <QueryClientProvider client={context.stores.queryClient}>{children}</QueryClientProvider>
+    </AppReactContext>
+  )
 }

@@ -7,6 +7,7 @@ import { nativeAppActivity } from './app-activity/native-app-activity'
 import { createNativeBilling } from './billing/native-billing'
 import { systemClock } from './clock/system-clock'
 import { nativeFileSharing } from './file-sharing/native-file-sharing'
+import { createNativeGameService } from './game-service/native-game-service'
 import { appleHealthStore } from './health-store/apple-health-store'
 import { healthConnectStore } from './health-store/health-connect-store'
 import { nativeKeepAwake } from './keep-awake/native-keep-awake'
@@ -14,33 +15,41 @@ import { createNativeNetworkStatus } from './network-status/native-network-statu
 import { createNativeNotifications } from './notifications/native-notifications'
 import { nativePhoneMotion } from './phone-motion/native-phone-motion'
 import { createNativePoseCamera } from './pose-camera/native-pose-camera'
+import { localPushService } from './push/local-push-service'
 import { createNativeReminderScheduler } from './reminders/native-reminder-scheduler'
 import { nativeScreenOrientation } from './screen-orientation/native-screen-orientation'
 import { createNativeSoundPlayer } from './sound/native-sound-player'
 import { nativeSpeech } from './speech/native-speech'
+import { nativeTextSharing } from './text-sharing/native-text-sharing'
 import { NativeTimePicker } from './time-picker/native-time-picker'
+import { createSecureTokenStorage } from './token-storage/secure-token-storage'
 
 import type { AppServices } from './app-services'
 
 export function createNativeServices(): AppServices {
   return {
+    apiConnection: { baseURL: process.env.EXPO_PUBLIC_API_URL },
     appActivity: nativeAppActivity,
     billing: createNativeBilling(systemClock),
     clock: systemClock,
     createId: randomUUID,
     fileSharing: nativeFileSharing,
+    gameService: createNativeGameService(),
     healthStore: Platform.OS === 'ios' ? appleHealthStore : healthConnectStore,
     keepAwake: nativeKeepAwake,
     networkStatus: createNativeNetworkStatus(),
     notifications: createNativeNotifications(),
     poseCamera: createNativePoseCamera(systemClock),
     phoneMotion: nativePhoneMotion,
+    pushService: localPushService,
     screenOrientation: nativeScreenOrientation,
     reminderScheduler: createNativeReminderScheduler(),
     soundPlayer: createNativeSoundPlayer(systemClock),
     speech: nativeSpeech,
     storage: createMMKV({ id: 'skipline' }),
     systemSettings: { openAppSettings: openSettings },
+    textSharing: nativeTextSharing,
     timePicker: { View: NativeTimePicker },
+    tokenStorage: createSecureTokenStorage(),
   }
 }

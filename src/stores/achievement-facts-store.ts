@@ -5,9 +5,9 @@ import type { ReadableStore } from './persistence/persisted-store'
 import type { StoredFacts } from '@/domain/achievements/achievement'
 
 /** Joins the stores that achievement rules read into one state, which changes when any of them does. */
-export function createAchievementFactsStore({ plans, workouts }: Omit<AppStores, 'achievementFacts'>): ReadableStore<StoredFacts> {
-  const sourceStores = [plans, workouts]
-  const readFacts = (): StoredFacts => ({ history: workouts.getState(), goalPeriods: plans.getState().goalPeriods })
+export function createAchievementFactsStore({ duels, plans, workouts }: Omit<AppStores, 'achievementFacts'>): ReadableStore<StoredFacts> {
+  const sourceStores = [duels, plans, workouts]
+  const readFacts = (): StoredFacts => ({ history: workouts.getState(), goalPeriods: plans.getState().goalPeriods, duelWinCount: duels.getState().wonDuelIds.length })
 
   const { setState, ...store } = createStore(readFacts)
   for (const sourceStore of sourceStores)

@@ -2,12 +2,14 @@ import { startAchievementUnlocking } from './achievement-unlocking'
 import { startEntitlementRefresh } from './entitlement-refresh'
 import { startHealthSync } from './health-sync'
 import { startNotificationPermissionTask } from './notification-permission-task'
+import { startOnlineTasks } from './online-tasks'
 import { startReminderTask } from './reminder-task'
 
 import type { AppContext, BackgroundTask } from './app-context'
 
 const BACKGROUND_TASKS: BackgroundTask[] = [
   startHealthSync,
+  startOnlineTasks,
   startAchievementUnlocking,
   startEntitlementRefresh,
   startNotificationPermissionTask,

@@ -2,12 +2,14 @@ import { impactAsync } from 'expo-haptics'
 import { router } from 'expo-router'
 import { act, screen } from 'expo-router/testing-library'
 
-import { pressButton, renderLiveWorkout } from '@test/workout-screen-steps'
+import { createDuelFixture, prepareOnlineApp } from '@test/online-fixtures'
+import { allowCamera, pressButton, renderLiveWorkout } from '@test/workout-screen-steps'
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }))
 
 const INTERVAL_QUERY = 'source=frontCam&mode=interval&workSec=5&restSec=5&rounds=2'
-const DUEL_QUERY = 'source=frontCam&mode=duel&duelId=duel-1'
+const DUEL = createDuelFixture()
+const DUEL_QUERY = `source=frontCam&mode=duel&duelId=${DUEL.id}`
 const COUNTDOWN_MS = 3000
 
 const getLiveCount = () => screen.getByTestId('live-jump-count')
@@ -175,7 +177,10 @@ describe('modes', () => {
   })
 
   it('offers no Pause in a duel, and asks before ending it', async () => {
-    const { advanceClock } = await renderLiveWorkout(DUEL_QUERY)
+    const { advanceClock } = await renderLiveWorkout(DUEL_QUERY, (context) => {
+      allowCamera(context)
+      prepareOnlineApp(context, { duels: [DUEL] })
+    })
     await advanceClock(COUNTDOWN_MS)
     expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull()
     await pressButton('End')

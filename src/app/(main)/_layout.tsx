@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 
 import { useNotificationTaps } from '@/hooks/use-notification-taps'
+import { useSessionExpiryRedirect } from '@/hooks/use-sign-in-navigation'
 import { useStackOptions } from '@/hooks/use-stack-options'
 
 import type { ReactNode } from 'react'
@@ -10,10 +11,12 @@ export const unstable_settings = { anchor: '(drawer)' }
 
 export default function MainLayout(): ReactNode {
   useNotificationTaps()
+  useSessionExpiryRedirect()
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Screen name="(drawer)" />
       <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="sign-in" options={{ animation: 'slide_from_bottom' }} />
     </Stack>
   )
 }

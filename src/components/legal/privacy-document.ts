@@ -39,7 +39,7 @@ export const PRIVACY_DOCUMENT: LegalDocument = {
       title: 'Health and game services',
       paragraphs: [
         'With your permission, Skipline writes workouts to Apple Health or Health Connect. Deleting a workout removes the copy that Skipline wrote.',
-        'If you connect Game Center or Google Play Games, your scores go to that service under its own privacy policy, and your player ID is linked to your account so that friends can find you.',
+        'If you connect Game Center or Google Play Games, your scores go to that service under its own privacy policy, and your player ID is linked to your account so that friends can find you. Your friends’ player IDs are sent to look them up, and are not kept.',
       ],
     },
     {

@@ -13,6 +13,8 @@ export const DRAWER_SECTIONS = ['Train', 'Play', 'Progress', 'App'] as const
 export const DRAWER_ITEMS: DrawerItem[] = [
   { routeName: 'index', label: 'Home', icon: 'home-variant-outline', section: 'Train' },
   { routeName: 'games', label: 'Games', icon: 'gamepad-variant-outline', section: 'Play' },
+  { routeName: 'duels', label: 'Duels', icon: 'sword-cross', section: 'Play' },
+  { routeName: 'leaderboards', label: 'Leaderboards', icon: 'podium', section: 'Play' },
   { routeName: 'history', label: 'History', icon: 'chart-bar', section: 'Progress' },
   { routeName: 'heatmap', label: 'Heatmap', icon: 'calendar-month-outline', section: 'Progress' },
   { routeName: 'achievements', label: 'Achievements', icon: 'trophy-outline', section: 'Progress' },

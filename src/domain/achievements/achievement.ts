@@ -8,6 +8,7 @@ import type { WorkoutData } from '@contracts/workout'
 /** What rules read from the stores. `createAchievementFactsStore` keeps it current. */
 export interface StoredFacts {
   history: WorkoutHistory
+  duelWinCount: number
   goalPeriods: GoalPeriod[]
 }
 

@@ -68,6 +68,7 @@ const THRESHOLDS = [
   ['first-interval', createOne('mode'), 'free', 'interval'],
   ['interval-rounds-10', createOne('activeSec', INTERVAL), 199, 200],
   ['intervals-25', createMany(INTERVAL), 24, 25],
+  ['first-duel', createOne('mode'), 'free', 'duel'],
   ['first-game', createOne('mode'), 'localVersus', 'game'],
   ['first-versus', createOne('mode'), 'game', 'localVersus'],
   ['free-games', createGames, 2, 3],

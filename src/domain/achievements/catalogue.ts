@@ -1,6 +1,6 @@
 import { GAMES, SOLO_GAME_IDS } from '@/domain/game-catalogue'
 
-import { countCompletedRounds, createDayJumpsRule, createDayRunRule, createMetricRule, createStartHourRule, createVarietyRule, createWeekendRule, createWorkoutRule } from './rules'
+import { countCompletedRounds, createDayJumpsRule, createDayRunRule, createDuelWinRule, createMetricRule, createStartHourRule, createVarietyRule, createWeekendRule, createWorkoutRule } from './rules'
 import { createPlanRunRule, createSkillSetRule } from './training-rules'
 
 import type { AchievementDefinition } from './achievement'
@@ -115,6 +115,15 @@ export const ACHIEVEMENT_GROUPS = [
       { id: 'games-25', title: 'Arcade hero', description: 'Play 25 solo games.', icon: 'space-invaders', tier: 2, rule: createMetricRule('gameCount', 25, 'mode:game') },
       { id: 'all-games', title: 'Collector', description: 'Play all six games. Three of them come with Pro.', icon: 'cards', tier: 3, rule: createVarietyRule(SOLO_GAME_CATEGORIES, 'game') },
       { id: 'game-jumps-10000', title: 'Power-up', description: 'Do 10,000 jumps in solo games.', icon: 'rocket-launch', tier: 3, rule: createMetricRule('jumpCount', 10_000, 'mode:game') },
+    ],
+  },
+  {
+    title: 'Duels',
+    color: 'fuchsia',
+    achievements: [
+      { id: 'first-duel', title: 'En garde', description: 'Play a duel and save the workout.', icon: 'sword-cross', tier: 1, rule: createMetricRule('workoutCount', 1, 'mode:duel') },
+      { id: 'duel-wins-1', title: 'Bragging rights', description: 'Win a duel.', icon: 'trophy', tier: 2, rule: createDuelWinRule(1) },
+      { id: 'duel-wins-10', title: 'Champion', description: 'Win 10 duels.', icon: 'podium-gold', tier: 3, rule: createDuelWinRule(10) },
     ],
   },
 ] as const satisfies { title: string, color: string, achievements: AchievementDefinition[] }[]

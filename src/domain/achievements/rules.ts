@@ -79,3 +79,7 @@ export function createWeekendRule(): AchievementRule {
 export function countCompletedRounds({ intervalConfig, activeSec }: WorkoutData): number {
   return intervalConfig === null ? 0 : Math.floor(Math.round(activeSec) / intervalConfig.workSec)
 }
+
+export function createDuelWinRule(target: number): AchievementRule {
+  return { kind: 'facts', target, unit: 'win', progressLabel: 'So far', measure: ({ duelWinCount }) => duelWinCount }
+}

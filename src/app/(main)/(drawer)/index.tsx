@@ -1,4 +1,5 @@
 import { AchievementsButton } from '@/components/achievements/achievements-button'
+import { DuelsTile } from '@/components/duels/duels-tile'
 import { FreeJumpCard } from '@/components/home/free-jump-card'
 import { GamesTile } from '@/components/home/games-tile'
 import { HomeTileGrid } from '@/components/home/home-tile'
@@ -23,6 +24,7 @@ export default function HomeScreen(): ReactNode {
         <IntervalTile />
         <SkillTile />
         <GamesTile />
+        <DuelsTile />
       </HomeTileGrid>
     </Screen>
   )

@@ -1,3 +1,4 @@
+import { AccountSection } from '@/components/account/account-section'
 import { ProStatusCard } from '@/components/pro/pro-status-card'
 import { AboutSection } from '@/components/settings/about-section'
 import { AppearanceSection } from '@/components/settings/appearance-section'
@@ -13,6 +14,7 @@ export default function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings" leading="menu">
       <ProStatusCard />
+      <AccountSection />
       <ProfileSection />
       <SoundSection />
       <HealthSection />

@@ -1,0 +1,44 @@
+import { createAccountClient } from '@/api/api-client'
+import { isPermanentFailure } from '@/api/request-error'
+
+import { startOutboxWorker } from './outbox-worker'
+
+import type { AppContext } from './app-context'
+import type { ApiClient } from '@/api/api-client'
+import type { RequestError } from '@/api/request-error'
+import type { OutboxItem } from '@/stores/outbox-store'
+import type { WorkoutChangeListener } from '@/stores/workouts/workout-store'
+
+interface AccountWorkerOptions {
+  accountId: string
+  kind: string
+  send: (client: ApiClient, item: OutboxItem) => Promise<void>
+  /** Called before an item that the server will never accept is dropped. */
+  handleRefusal: (error: RequestError, item: OutboxItem) => void
+}
+
+/** Delivers one kind of one account's outbox items to the API. */
+export function startAccountWorker(context: AppContext, { accountId, kind, send, handleRefusal }: AccountWorkerOptions): () => void {
+  const client = createAccountClient(context, accountId)
+  return startOutboxWorker(context, {
+    accountId,
+    kind,
+    deliver: item => send(client, item).catch((error) => {
+      if (!isPermanentFailure(error))
+        throw error
+      handleRefusal(error, item)
+    }),
+  })
+}
+
+/** The workout is already stored when `listener` runs, so its failure must not be reported as a failed save. */
+export function subscribeToSavedChanges({ stores }: AppContext, listener: WorkoutChangeListener): () => void {
+  return stores.workouts.subscribeToChanges((changes, origin) => {
+    try {
+      listener(changes, origin)
+    }
+    catch (error) {
+      console.warn('Failed to queue a workout change', error)
+    }
+  })
+}
