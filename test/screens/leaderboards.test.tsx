@@ -9,10 +9,12 @@ const ENTRIES = ['Ada', 'Bo', 'Cy', 'Di'].map((alias, index) => ({ rank: index +
 
 function renderLeaderboard(overrides = {}) {
   const leaderboard = { startDate: null, entries: ENTRIES, ownEntry: null, playerCount: 900, isMember: true, ...overrides }
+  const account = createAccountFixture({ isLeaderboardMember: leaderboard.isMember })
   return renderSignedInApp({
     url: '/leaderboards',
-    account: createAccountFixture({ isLeaderboardMember: leaderboard.isMember }),
+    account,
     prepare({ api }) {
+      api.handleRoute('GET /account', () => ({ ...account, isLeaderboardMember: leaderboard.isMember }))
       api.handleRoute('GET /leaderboards', ({ period }) => ({ ...leaderboard, period }))
       api.handleRoute('PUT /leaderboards/membership', () => leaderboard.isMember = true)
       api.handleRoute('DELETE /leaderboards/membership', () => leaderboard.isMember = false)

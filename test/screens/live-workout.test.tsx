@@ -14,6 +14,11 @@ const COUNTDOWN_MS = 3000
 
 const getLiveCount = () => screen.getByTestId('live-jump-count')
 
+function prepareDuel(context) {
+  allowCamera(context)
+  prepareOnlineApp(context, { duels: [DUEL] })
+}
+
 describe('framing guide', () => {
   it.each([
     ['fullBody', 'Start jumping'],
@@ -167,7 +172,7 @@ describe('modes', () => {
   })
 
   it('opens the Summary of a duel that another screen interrupted, once that screen closes', async () => {
-    const { advanceClock, performJumps } = await renderLiveWorkout(DUEL_QUERY)
+    const { advanceClock, performJumps } = await renderLiveWorkout(DUEL_QUERY, prepareDuel)
     await advanceClock(COUNTDOWN_MS)
     await performJumps(12)
     await act(async () => router.push('/workout/interval'))
@@ -177,10 +182,7 @@ describe('modes', () => {
   })
 
   it('offers no Pause in a duel, and asks before ending it', async () => {
-    const { advanceClock } = await renderLiveWorkout(DUEL_QUERY, (context) => {
-      allowCamera(context)
-      prepareOnlineApp(context, { duels: [DUEL] })
-    })
+    const { advanceClock } = await renderLiveWorkout(DUEL_QUERY, prepareDuel)
     await advanceClock(COUNTDOWN_MS)
     expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull()
     await pressButton('End')

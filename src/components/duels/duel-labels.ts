@@ -37,10 +37,10 @@ function describeOutcome({ outcome, myJumps, theirJumps, opponentAlias }: LocalD
   return { label: 'Draw', tint: 'sky', icon: 'equal', title: 'It’s a draw', message: 'Level, jump for jump.' }
 }
 
-function describeClosedDuel({ state, myJumps, opponentAlias }: LocalDuel): DuelStatus {
+function describeClosedDuel({ state, myJumps, isResultQueued, opponentAlias }: LocalDuel): DuelStatus {
   if (state === 'declined')
     return { label: 'Called off', tint: 'neutral', icon: 'close', title: 'Duel called off', message: 'The challenge was declined or withdrawn, so nobody wins.' }
-  const reason = myJumps === null ? 'The 48 hours ran out before your result was in' : `${opponentAlias ?? 'Your friend'} didn’t play within 48 hours`
+  const reason = myJumps === null || isResultQueued ? 'The 48 hours ran out before your result was in' : `${opponentAlias ?? 'Your friend'} didn’t play within 48 hours`
   return { label: 'Expired', tint: 'neutral', icon: 'timer-off-outline', title: 'Time ran out', message: `${reason}, so nobody wins.` }
 }
 
