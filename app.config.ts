@@ -39,7 +39,8 @@ const config: ExpoConfig = {
       NSHealthUpdateUsageDescription: 'Skipline saves your jump rope workouts and their calories to Health.',
     }],
     'react-native-health-connect',
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Its Android backup rules would leave out MMKV, and with it every workout.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['./plugins/with-game-service', {
       gameCenterLeaderboardIds: process.env.GAME_CENTER_LEADERBOARD_IDS,
       playGamesApplicationId: process.env.PLAY_GAMES_APPLICATION_ID,
