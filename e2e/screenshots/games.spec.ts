@@ -24,7 +24,7 @@ for (const gameId of SOLO_GAME_IDS) {
     await captureScreen(app, `game-${gameId}-intro`)
     await startRound(app)
     await startJumping(app, 130)
-    await skipAhead(app, 33_000)
+    await skipAhead(app, 41_000)
     await app.advanceClock(700)
     await captureScreen(app, `game-${gameId}-playing`)
     await playToEndScreen(app)

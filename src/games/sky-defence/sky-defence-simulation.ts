@@ -16,7 +16,7 @@ export const REST_DURATION_MS = 6000
 const MIN_INVADER_COUNT = 5
 /** When a life is lost, the city's shield destroys every invader below this line, for no points. */
 const SHIELD_BLAST_Y = 340
-const POINTS = { perWave: 200, perLife: 500, perSecondUnderPar: 100 }
+const POINTS = { perWave: 200, perLife: 500, perSecondUnderPar: 200 }
 const PAR_TIME_SEC = 180
 
 export function isResting(state: SkyDefenceState): boolean {

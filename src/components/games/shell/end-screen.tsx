@@ -13,7 +13,7 @@ import type { PropsWithChildren, ReactNode } from 'react'
 const MAX_CONTENT_WIDTH = 480
 
 const styles = StyleSheet.create({
-  screen: { backgroundColor: 'rgba(5, 3, 20, 0.88)' },
+  screen: { backgroundColor: 'rgba(5, 3, 20, 0.93)' },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingVertical: spacing.lg },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: spacing.lg },
   actions: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
