@@ -2,7 +2,6 @@ import { useState } from 'react'
 
 import { WeightField } from '@/components/profile/weight-field'
 import { Button } from '@/components/ui/button'
-import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Sheet } from '@/components/ui/sheet'
 import { createWeightInputSchema, formatWeightInput } from '@/domain/weight'
 import { useProfile, useUpdateProfile } from '@/hooks/use-profile'
@@ -15,7 +14,6 @@ export function WeightSheet({ onClose }: { onClose: () => void }): ReactNode {
   const savedText = formatWeightInput(weightKg, unitSystem)
   const [text, setText] = useState(savedText)
   const [error, setError] = useState<string>()
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false)
 
   function saveWeight(): void {
     const weight = createWeightInputSchema(unitSystem).safeParse(text)
@@ -31,19 +29,9 @@ export function WeightSheet({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   return (
-    <Sheet isVisible title="Weight" onClose={() => text === savedText ? onClose() : setIsConfirmingClose(true)}>
+    <Sheet isVisible title="Weight" discardMessage={text === savedText ? undefined : 'The weight you typed has not been saved.'} onClose={onClose}>
       <WeightField autoFocus unitSystem={unitSystem} value={text} error={error} onChangeText={setText} onSubmitEditing={saveWeight} />
       <Button label="Save" onPress={saveWeight} />
-      <ConfirmDialog
-        isVisible={isConfirmingClose}
-        title="Discard this change?"
-        message="The weight you typed has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingClose(false)}
-      />
     </Sheet>
   )
 }
