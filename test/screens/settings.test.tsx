@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { AccessibilityInfo, Modal } from 'react-native'
 
 import { renderApp } from '@test/render-app'
 import { createWorkoutFixture } from '@test/workout-fixture'
@@ -39,6 +40,52 @@ describe('Settings', () => {
     pressButton('Close')
 
     expect(screen.getByText('Discard this change?')).toBeOnTheScreen()
+  })
+
+  it('asks within the modal of the sheet, because iOS cannot dismiss two nested modals at once', async () => {
+    await renderApp({ url: '/settings' })
+
+    typeWeight('70')
+    pressButton('Close')
+
+    expect(screen.UNSAFE_getAllByType(Modal).filter(modal => modal.props.visible)).toHaveLength(1)
+  })
+
+  it('keeps the typed weight after Keep editing', async () => {
+    await renderApp({ url: '/settings' })
+    typeWeight('70')
+    pressButton('Close')
+
+    pressButton('Keep editing')
+
+    expect(screen.getByLabelText('Body weight')).toHaveDisplayValue('70')
+  })
+
+  it('closes the sheet without saving after Discard', async () => {
+    const { stores } = await renderApp({ url: '/settings' })
+    typeWeight('70')
+    pressButton('Close')
+
+    pressButton('Discard')
+
+    expect(screen.queryByLabelText('Body weight')).not.toBeOnTheScreen()
+    expect(stores.profile.getState().weightKg).toBeNull()
+  })
+
+  it('announces a field error to screen readers', async () => {
+    await renderApp({ url: '/settings' })
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear()
+
+    typeWeight('7')
+    pressButton('Save')
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a weight from 20 to 300 kg.')
+  })
+
+  it.each(['Sounds', 'Volume'])('labels the native %s control with accessibilityLabel', async (label) => {
+    await renderApp({ url: '/settings' })
+
+    expect(screen.getByLabelText(label)).toHaveProp('accessibilityLabel', label)
   })
 
   it('shows a banner when the health permission is denied', async () => {

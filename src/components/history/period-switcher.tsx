@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { IconButton } from '@/components/ui/icon-button'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { spacing } from '@/theme/tokens'
 
 import type { ReactNode } from 'react'
@@ -20,9 +21,10 @@ const styles = StyleSheet.create({
 })
 
 export function PeriodSwitcher({ unit, label, hasPrevious, hasNext, onStep }: PeriodSwitcherProps): ReactNode {
+  useAnnouncement(label)
   return (
     <View style={styles.switcher}>
-      <AppText role="heading" aria-live="polite" variant={unit === 'year' ? 'display' : 'heading'} style={styles.label}>{label}</AppText>
+      <AppText role="heading" variant={unit === 'year' ? 'display' : 'heading'} style={styles.label}>{label}</AppText>
       <IconButton icon="chevron-left" label={`Previous ${unit}`} disabled={!hasPrevious} onPress={() => onStep(-1)} />
       <IconButton icon="chevron-right" label={`Next ${unit}`} disabled={!hasNext} onPress={() => onStep(1)} />
     </View>

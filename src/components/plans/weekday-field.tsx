@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
+import { FieldError } from '@/components/ui/field-error'
 import { Touchable } from '@/components/ui/touchable'
 import { WEEKDAY_NAMES, WEEKDAYS_FROM_MONDAY } from '@/domain/plans/plan'
 import { createThemedStyles } from '@/theme/theme'
@@ -52,7 +53,7 @@ export function WeekdayField({ value, error, onChange }: WeekdayFieldProps): Rea
       </View>
       {error === undefined
         ? <AppText variant="small" color="textSecondary">The others are rest days, which never break your run.</AppText>
-        : <AppText role="alert" variant="small" color="danger">{error}</AppText>}
+        : <FieldError message={error} />}
     </View>
   )
 }

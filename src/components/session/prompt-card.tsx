@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { darkColors } from '@/theme/colors'
 import { radius, spacing } from '@/theme/tokens'
 
@@ -32,8 +33,9 @@ const styles = StyleSheet.create({
 export function PromptCard({ icon, title, message, tone = 'neutral' }: PromptContent): ReactNode {
   const { background, foreground: color } = TONES[tone]
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT
+  useAnnouncement(`${title}. ${message}`)
   return (
-    <View accessible role="alert" aria-live="polite" style={[styles.card, { backgroundColor: background }]}>
+    <View accessible role="alert" style={[styles.card, { backgroundColor: background }]}>
       {!isCompact && <Icon name={icon} size={44} color={color} />}
       <AppText variant="display" align="center" allowFontScaling={false} style={[!isCompact && styles.largeTitle, { color }]}>{title}</AppText>
       <AppText variant={isCompact ? 'small' : 'body'} align="center" maxFontSizeMultiplier={1.4} style={{ color }}>{message}</AppText>

@@ -31,7 +31,8 @@ export function SoundSection(): ReactNode {
           <View style={styles.volume}>
             <Icon name="volume-low" color={colors.textSecondary} />
             <Slider
-              aria-label="Volume"
+              // The native Slider ignores aria-label.
+              accessibilityLabel="Volume"
               minimumValue={MIN_VOLUME}
               maximumValue={1}
               step={0.05}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { useTheme } from '@/theme/theme'
 import { radius, spacing } from '@/theme/tokens'
 
@@ -25,9 +26,10 @@ const styles = StyleSheet.create({
   action: { alignSelf: 'flex-start', marginTop: spacing.sm },
 })
 
-/** A notice within a screen, such as a denied permission or a failed save. */
+/** A notice within a screen, such as a denied permission or a failed save. A `rose` one is an error, which screen readers announce. */
 export function Banner({ icon, title, message, tint = 'amber', action }: BannerProps): ReactNode {
   const { foreground, background } = useTheme().colors.tints[tint]
+  useAnnouncement(tint === 'rose' ? [title, message].filter(Boolean).join('. ') : undefined)
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: background }]}>
       <Icon name={icon} size={20} color={foreground} />

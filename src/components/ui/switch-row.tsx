@@ -20,7 +20,8 @@ export function SwitchRow({ label, value, disabled, onValueChange, ...rowProps }
   const { colors } = useTheme()
   const control = (
     <Switch
-      aria-label={label ?? rowProps.title}
+      // The native Switch ignores aria-label.
+      accessibilityLabel={label ?? rowProps.title}
       value={value}
       disabled={disabled}
       onValueChange={onValueChange}

@@ -5,6 +5,7 @@ import { createThemedStyles, useTheme } from '@/theme/theme'
 import { radius, spacing, typography } from '@/theme/tokens'
 
 import { AppText } from './app-text'
+import { FieldError } from './field-error'
 
 import type { ReactNode, Ref } from 'react'
 import type { TextInputProps } from 'react-native'
@@ -83,7 +84,7 @@ export function TextField({ label, error, hint, suffix, trailing, onBlur, style,
       </View>
       {error === undefined
         ? hint !== undefined && <AppText variant="small" color="textSecondary">{hint}</AppText>
-        : <AppText role="alert" variant="small" color="danger">{error}</AppText>}
+        : <FieldError message={error} />}
     </View>
   )
 }

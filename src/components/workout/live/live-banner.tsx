@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/app-text'
 import { getWorkoutTitle } from '@/components/workout/workout-labels'
 import { formatCount, formatDuration } from '@/domain/format'
 import { getPlannedDurationSec, getTargetJumpCount } from '@/domain/session/workout-config'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { darkColors } from '@/theme/colors'
 import { radius, spacing } from '@/theme/tokens'
 
@@ -38,10 +39,12 @@ const styles = StyleSheet.create({
 function PhaseBanner({ state, intervalConfig }: { state: SessionSnapshot, intervalConfig: IntervalConfig }): ReactNode {
   const { title, backgroundColor } = PHASES[state.phaseKind ?? 'work']
   const textProps = { color: 'onAccent', allowFontScaling: false, numberOfLines: 1 } as const
+  const roundText = `Round ${state.phaseRound} of ${intervalConfig.rounds}`
+  useAnnouncement(`${title}. ${roundText}`)
   return (
     <View testID="phase-banner" style={[styles.banner, { backgroundColor }]}>
-      <AppText aria-live="assertive" variant="display" style={styles.phaseText} {...textProps}>{title}</AppText>
-      <AppText variant="smallStrong" style={styles.shrinkable} {...textProps}>{`Round ${state.phaseRound} of ${intervalConfig.rounds}`}</AppText>
+      <AppText variant="display" style={styles.phaseText} {...textProps}>{title}</AppText>
+      <AppText variant="smallStrong" style={styles.shrinkable} {...textProps}>{roundText}</AppText>
       <AppText variant="display" isTabular style={styles.phaseText} {...textProps}>{formatDuration(state.phaseRemainingSec ?? 0)}</AppText>
     </View>
   )

@@ -1,0 +1,10 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
+
+/** Has the screen reader speak `text` when it appears or changes. iOS has no live regions, and neither platform announces `role="alert"`. */
+export function useAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text !== undefined)
+      AccessibilityInfo.announceForAccessibility(text)
+  }, [text])
+}
