@@ -38,7 +38,6 @@ const config: ExpoConfig = {
       NSHealthShareUsageDescription: 'Skipline reads nothing from Health. It only saves your workouts there.',
       NSHealthUpdateUsageDescription: 'Skipline saves your jump rope workouts and their calories to Health.',
     }],
-    'react-native-health-connect',
     // Its Android backup rules would leave out MMKV, and with it every workout.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['./plugins/with-game-service', {

@@ -32,6 +32,8 @@ function RootStack(): ReactNode {
       <Stack.Protected guard={!hasCompletedOnboarding}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
+      {/* Unguarded, because Health Connect links to it also before Onboarding. */}
+      <Stack.Screen name="privacy" options={{ animation: 'default' }} />
     </Stack>
   )
 }

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library'
+import { fireEvent, screen } from 'expo-router/testing-library'
 
 import { renderApp } from '@test/render-app'
 
@@ -7,6 +7,20 @@ describe('app shell', () => {
     await renderApp({ url: '/history', isOnboarded: false })
 
     expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen()
+  })
+
+  it('opens the privacy policy before Onboarding is completed', async () => {
+    await renderApp({ url: '/privacy', isOnboarded: false })
+
+    expect(screen.getByText('Your jumps stay with you')).toBeOnTheScreen()
+  })
+
+  it.each([[true, 'Open menu'], [false, 'Get started']])('goes back from a linked privacy policy into the app when isOnboarded is %s', async (isOnboarded, expectedButtonName) => {
+    await renderApp({ url: '/privacy', isOnboarded })
+
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }))
+
+    expect(await screen.findByRole('button', { name: expectedButtonName })).toBeOnTheScreen()
   })
 
   it('explains an unknown link', async () => {
