@@ -21,9 +21,10 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    permissions: ['android.permission.CAMERA', 'android.permission.health.WRITE_EXERCISE', 'android.permission.health.WRITE_ACTIVE_CALORIES_BURNED'],
+    // Without HIGH_SAMPLING_RATE_SENSORS, expo-sensors reads the accelerometer at 5 Hz on Android 12 and later. It shows no prompt.
+    permissions: ['CAMERA', 'HIGH_SAMPLING_RATE_SENSORS', 'health.WRITE_ACTIVE_CALORIES_BURNED', 'health.WRITE_EXERCISE'].map(name => `android.permission.${name}`),
     // Added by the project template and by libraries, for features that the app does not use.
-    blockedPermissions: ['ACTIVITY_RECOGNITION', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'].map(name => `android.permission.${name}`),
+    blockedPermissions: ['ACCESS_WIFI_STATE', 'ACTIVITY_RECOGNITION', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'].map(name => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './src/assets/images/android-icon-foreground.png',
       backgroundImage: './src/assets/images/android-icon-background.png',

@@ -6,7 +6,7 @@ import { readFileSync } from 'node:fs'
 /** LocalNetwork belongs to expo-dev-client, whose build phase removes it from a release build. */
 const EXPECTED_USAGE_DESCRIPTIONS = ['Camera', 'HealthShare', 'HealthUpdate', 'LocalNetwork', 'Motion']
 const EXPECTED_ENTITLEMENTS = ['com.apple.developer.healthkit']
-const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE', 'health.WRITE_ACTIVE_CALORIES_BURNED', 'health.WRITE_EXERCISE']
+const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'HIGH_SAMPLING_RATE_SENSORS', 'INTERNET', 'VIBRATE', 'health.WRITE_ACTIVE_CALORIES_BURNED', 'health.WRITE_EXERCISE']
 
 function listMatches(filePath: string, pattern: RegExp): string[] {
   return [...readFileSync(filePath, 'utf8').matchAll(pattern)].map(match => match[1]).sort()
