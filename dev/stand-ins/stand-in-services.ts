@@ -7,6 +7,7 @@ import { createFakeGameService } from './fake-game-service'
 import { createFakeHealthStore } from './fake-health-store'
 import { createFakePushService } from './fake-push-service'
 import { createStandInApiConnection } from './stand-in-api-connection'
+import { createStandInAppearance } from './stand-in-appearance'
 import { createStandInSoundPlayer, createStandInSpeech } from './stand-in-audio'
 import { createStandInFileSharing } from './stand-in-file-sharing'
 import { createStandInNetworkStatus } from './stand-in-network-status'
@@ -44,6 +45,7 @@ export function createStandInServices({ storage, apiUrl, logPushCall, storeAccou
   return {
     apiConnection: createStandInApiConnection(networkStatus, apiUrl),
     appActivity: createStandInAppActivity(),
+    appearance: createStandInAppearance(),
     billing: createFakeBilling({ clock, createId, networkStatus, accountStorage: storeAccountStorage }),
     clock,
     createId,

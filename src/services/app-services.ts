@@ -1,5 +1,6 @@
 import type { ApiConnection } from './api-connection'
 import type { AppActivity } from './app-activity/app-activity'
+import type { Appearance } from './appearance/appearance'
 import type { Billing } from './billing/billing'
 import type { Clock } from './clock/clock'
 import type { FileSharing } from './file-sharing/file-sharing'
@@ -25,6 +26,7 @@ import type { TokenStorage } from './token-storage/token-storage'
 export interface AppServices {
   apiConnection: ApiConnection
   appActivity: AppActivity
+  appearance: Appearance
   billing: Billing
   clock: Clock
   /** Returns a random UUID. */

@@ -4,6 +4,7 @@ import { Platform } from 'react-native'
 import { createMMKV } from 'react-native-mmkv'
 
 import { nativeAppActivity } from './app-activity/native-app-activity'
+import { nativeAppearance } from './appearance/native-appearance'
 import { createNativeBilling } from './billing/native-billing'
 import { systemClock } from './clock/system-clock'
 import { nativeFileSharing } from './file-sharing/native-file-sharing'
@@ -30,6 +31,7 @@ export function createNativeServices(): AppServices {
   return {
     apiConnection: { baseURL: process.env.EXPO_PUBLIC_API_URL },
     appActivity: nativeAppActivity,
+    appearance: nativeAppearance,
     billing: createNativeBilling(systemClock),
     clock: systemClock,
     createId: randomUUID,

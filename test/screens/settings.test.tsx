@@ -96,6 +96,14 @@ describe('Settings', () => {
     expect(screen.getByText('Health access is off')).toBeOnTheScreen()
   })
 
+  it('applies the chosen theme to the system interface', async () => {
+    const { services } = await renderApp({ url: '/settings' })
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Dark' }))
+
+    expect(services.appearance.getThemePreference()).toBe('dark')
+  })
+
   it('reports a failed save', async () => {
     const { services } = await renderApp({ url: '/settings' })
     jest.spyOn(services.storage, 'set').mockImplementation(() => {
