@@ -1,10 +1,16 @@
+import { networkInterfaces } from 'node:os'
+
 import { concurrently } from 'concurrently'
 
 const PHONE_PORT = 8081
 const PREVIEW_PORT = 8082
 
 console.log(`Browser preview: http://localhost:${PREVIEW_PORT}`)
-console.log(`Development build on a phone: Metro on port ${PHONE_PORT} of this computer`)
+// A headless Metro shows no QR code and does not advertise itself, so the phone needs the address typed in.
+for (const networkInterface of Object.values(networkInterfaces()).flat()) {
+  if (networkInterface?.family === 'IPv4' && !networkInterface.internal)
+    console.log(`Development build on a phone: http://${networkInterface.address}:${PHONE_PORT}`)
+}
 
 // The API exits with code 0 when PostgreSQL is unreachable, and the app then runs without it.
 const { result } = concurrently(
