@@ -1,22 +1,24 @@
 import { useFocusEffect, useRouter } from 'expo-router'
 import { useCallback } from 'react'
 
-import { buildWorkout, isWorkoutSaveable } from '@/domain/session/workout-recording'
-import { useStores } from '@/hooks/use-app-context'
+import { isWorkoutSaveable } from '@/domain/session/workout-recording'
+import { useServices, useStores } from '@/hooks/use-app-context'
+import { buildPlayerWorkouts } from '@/stores/session/draft-workouts'
 
 import { getSummaryHref } from './use-start-workout'
 
 /** For Home. No workout runs while Home is in front, so a draft found then was left by a crash: its Summary is offered. */
 export function useDraftRecovery(): void {
   const { drafts, workouts } = useStores()
+  const { createId } = useServices()
   const router = useRouter()
 
   useFocusEffect(useCallback(() => {
-    for (const { id, planId, recording } of drafts.getState().values()) {
-      const isUnsaved = workouts.getRecord(id) === undefined
-      if (isUnsaved && isWorkoutSaveable(buildWorkout(recording, { id, planId, weightKg: null, wallTimeMs: 0 })))
-        return router.navigate(getSummaryHref(id))
-      drafts.remove(id)
+    for (const draft of drafts.getState().values()) {
+      const isUnsaved = workouts.getRecord(draft.id) === undefined
+      if (isUnsaved && buildPlayerWorkouts(draft, { createId, weightKg: null, wallTimeMs: 0 }).some(isWorkoutSaveable))
+        return router.navigate(getSummaryHref(draft.id))
+      drafts.remove(draft.id)
     }
-  }, [drafts, router, workouts]))
+  }, [createId, drafts, router, workouts]))
 }

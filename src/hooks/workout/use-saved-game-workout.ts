@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 
 import { isWorkoutSaveable } from '@/domain/session/workout-recording'
-import { useServices } from '@/hooks/use-app-context'
 import { useBestScore } from '@/hooks/use-best-score'
 import { createDraft } from '@/stores/session/session-checkpoints'
 
@@ -9,6 +8,7 @@ import { useDraftActions } from './use-draft-actions'
 
 import type { GameId } from '@/domain/game-catalogue'
 import type { Workout } from '@/domain/workout'
+import type { GameStanding } from '@/games/game-standing'
 import type { WorkoutSession } from '@/stores/session/workout-session'
 
 export interface SavedGameWorkout {
@@ -20,11 +20,10 @@ export interface SavedGameWorkout {
 }
 
 /** Saves a finished solo round, with its result, as soon as the caller mounts. */
-export function useSavedGameWorkout(session: WorkoutSession, gameId: GameId, score: number): SavedGameWorkout {
-  const { createId } = useServices()
-  const { buildDraftWorkout, saveDraftWorkout, discardDraft } = useDraftActions()
+export function useSavedGameWorkout(session: WorkoutSession, gameId: GameId, standing: GameStanding): SavedGameWorkout {
+  const { buildDraftWorkouts, saveDraftWorkout, discardDraft } = useDraftActions()
   const [previousBestScore] = useState(useBestScore(gameId))
-  const [workout] = useState(() => buildDraftWorkout(createDraft(session), { id: createId(), gameId, workoutId: session.id, score, players: 1, winner: null }))
+  const [workout] = useState(() => buildDraftWorkouts(createDraft(session, standing))[0])
   const [hasFailed, setHasFailed] = useState(false)
   const isSaveable = isWorkoutSaveable(workout)
 

@@ -47,9 +47,9 @@ export function useWorkoutSession(config: WorkoutConfig, initialSource: JumpSour
     () => usesCamera && !isFinished ? phoneMotion.subscribe(session.handlePhoneMotion) : undefined,
     [isFinished, phoneMotion, session, usesCamera],
   )
-  // Local Versus has no draft: which side is the owner's is not known until the end.
+  // A game round starts its own checkpoints, which include the score.
   useEffect(
-    () => session.config.mode === 'localVersus' ? undefined : startCheckpoints(session, stores.drafts, clock),
+    () => 'gameId' in session.config ? undefined : startCheckpoints(session, stores.drafts, clock),
     [clock, session, stores],
   )
 

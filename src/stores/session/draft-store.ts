@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
 
 import { workoutRecordingSchema } from '@/domain/session/workout-recording'
+import { gameStandingSchema } from '@/games/game-standing'
 import { readRecord } from '@/stores/persistence/read-record'
 
 import type { KeyValueStorage } from '@/services/storage/key-value-storage'
@@ -12,7 +13,12 @@ const KEY_PREFIX = 'draft:'
 const storedDraftSchema = z.object({
   id: z.uuid(),
   planId: z.uuid().nullable(),
+  /** In Local Versus, the left player's. */
   recording: workoutRecordingSchema,
+  /** Local Versus only. Both sides are kept, because the owner's is not known until the end. */
+  rightJumpTimesMs: workoutRecordingSchema.shape.jumpTimesMs.optional(),
+  /** Games only. */
+  standing: gameStandingSchema.optional(),
 })
 
 /** A workout that has been neither saved nor discarded. */

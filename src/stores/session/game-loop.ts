@@ -1,7 +1,9 @@
 import { createGameRunner } from '@/games/game-runner'
+import { getGameStanding } from '@/games/game-standing'
 
 import type { WorkoutSession } from './workout-session'
 import type { GameRunner, TimedEffect } from '@/games/game-runner'
+import type { GameStanding } from '@/games/game-standing'
 import type { GameSimulation, GameState } from '@/games/simulation'
 import type { Clock } from '@/services/clock/clock'
 
@@ -13,6 +15,7 @@ export interface GameLoop<State extends GameState = GameState> {
   runner: GameRunner<State>
   /** Brings the simulation up to now. Call it before drawing a frame. */
   advance: () => void
+  getStanding: () => GameStanding
   /** Returns the function that stops the loop. `onAdvance` receives the new effects of each advance. */
   start: (onAdvance: (effects: TimedEffect[]) => void) => () => void
 }
@@ -48,6 +51,7 @@ export function createGameLoop<State extends GameState>({ session, simulation, s
   return {
     runner,
     advance,
+    getStanding: () => getGameStanding(runner.state),
     start(onAdvance) {
       listener = onAdvance
       const cancelInterval = clock.startInterval(advance, FALLBACK_INTERVAL_MS)

@@ -64,9 +64,9 @@ interface SoloResultProps {
 }
 
 /** Mounts when the round ends and saves it at once. It appears after the closing animation. */
-export function SoloResult({ round: { definition, session, score, isEndScreenVisible }, outcome, onPlayAgain }: SoloResultProps): ReactNode {
+export function SoloResult({ round: { definition, session, loop, score, isEndScreenVisible }, outcome, onPlayAgain }: SoloResultProps): ReactNode {
   const goBack = useGoBack()
-  const saved = useSavedGameWorkout(session, definition.id, score)
+  const saved = useSavedGameWorkout(session, definition.id, loop.getStanding())
   const { workout, previousBestScore, status } = saved
   const isNewBest = status === 'saved' && score > (previousBestScore ?? 0)
   const facts = [

@@ -3,12 +3,13 @@ import { useStore } from 'zustand'
 
 import { GAME_MUSIC_ASSETS } from '@/components/games/game-music-assets'
 import { GAME_SOUND_ASSETS } from '@/components/games/game-sound-assets'
-import { useServices } from '@/hooks/use-app-context'
+import { useServices, useStores } from '@/hooks/use-app-context'
 import { useSoundEffects } from '@/hooks/use-sound-effects'
 import { useSessionCamera } from '@/hooks/workout/use-session-camera'
 import { useSessionMusic } from '@/hooks/workout/use-session-music'
 import { useWorkoutSession } from '@/hooks/workout/use-workout-session'
 import { createGameLoop } from '@/stores/session/game-loop'
+import { startCheckpoints } from '@/stores/session/session-checkpoints'
 
 import type { GameDefinition, GameHud, GameOutcome } from '@/components/games/game-definition'
 import type { TimedEffect } from '@/games/game-runner'
@@ -47,6 +48,7 @@ function selectSoundAssets({ sounds }: GameDefinition): Record<string, number> {
 /** One round on the workout engine and the front camera. The arguments are read once; remount to play again. */
 export function useGameRound(definition: GameDefinition, mode: 'game' | 'localVersus', variantId?: string): GameRound {
   const { clock } = useServices()
+  const { drafts } = useStores()
   const session = useWorkoutSession({ mode, gameId: definition.id }, 'frontCam')
   const camera = useSessionCamera(session)
   const [soundAssets] = useState(() => selectSoundAssets(definition))
@@ -81,6 +83,7 @@ export function useGameRound(definition: GameDefinition, mode: 'game' | 'localVe
 
   useSessionMusic(session, variant?.music && GAME_MUSIC_ASSETS[variant.music])
   useEffect(() => loop.start(effects => handleAdvance(effects)), [loop])
+  useEffect(() => startCheckpoints(session, drafts, clock, loop.getStanding), [clock, drafts, loop, session])
   useEffect(() => session.subscribe((state, previousState) => handleSessionChange(state.finishReason !== previousState.finishReason)), [session])
   useEffect(() => finishReason === 'completed' ? clock.startTimeout(() => setHasClosed(true), CLOSING_DURATION_MS) : undefined, [clock, finishReason])
 

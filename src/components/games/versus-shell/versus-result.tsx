@@ -19,7 +19,6 @@ import { SideResultCard } from './side-result-card'
 
 import type { GameOutcome } from '@/components/games/game-definition'
 import type { GameRound } from '@/components/games/shell/use-game-round'
-import type { VersusState } from '@/games/versus/versus-match'
 import type { VersusWorkouts } from '@/hooks/workout/use-versus-workouts'
 import type { ReactNode } from 'react'
 
@@ -62,15 +61,20 @@ interface VersusResultProps {
 }
 
 /** Mounts when the round ends, and appears after the closing animation. It names the winner and asks whose jumps to save. */
-export function VersusResult({ round: { definition, session, loop, isEndScreenVisible }, outcome, onRematch }: VersusResultProps): ReactNode {
-  // The route admits only Versus games, and a finished round's state no longer changes.
-  const match = loop.runner.state as VersusState
-  const versusWorkouts = useVersusWorkouts(session, definition.id, match)
+export function VersusResult({ round: { session, loop, isEndScreenVisible }, outcome, onRematch }: VersusResultProps): ReactNode {
+  // A finished round's standing no longer changes.
+  const standing = loop.getStanding()
+  const versusWorkouts = useVersusWorkouts(session, standing)
   const { workouts, status, savedWorkout } = versusWorkouts
   const isAsking = status === 'asking'
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false)
   const leave = useLeaveGuard(isAsking, () => setIsConfirmingLeave(true))
   const goBack = useGoBack()
+
+  function leaveUnsaved(): void {
+    versusWorkouts.decline()
+    leave(goBack)
+  }
 
   const footer = (
     <View style={styles.footer}>
@@ -102,7 +106,7 @@ export function VersusResult({ round: { definition, session, loop, isEndScreenVi
                 side={SIDE_STYLES[playerIndex]}
                 fact={outcome.facts[playerIndex]}
                 jumpCount={workouts[playerIndex].jumps}
-                isWinner={match.winner === VERSUS_SIDES[playerIndex]}
+                isWinner={standing.winner === VERSUS_SIDES[playerIndex]}
               />
             ))}
           </View>
@@ -115,7 +119,7 @@ export function VersusResult({ round: { definition, session, loop, isEndScreenVi
         confirmLabel="Leave"
         cancelLabel="Stay"
         isDestructive
-        onConfirm={() => leave(goBack)}
+        onConfirm={leaveUnsaved}
         onCancel={() => setIsConfirmingLeave(false)}
       />
     </>

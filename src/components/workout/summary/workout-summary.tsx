@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/screen'
 import { PaceCard } from '@/components/workout/pace-card'
 import { WorkoutHero } from '@/components/workout/workout-hero'
 import { WorkoutStatsCard } from '@/components/workout/workout-stats-card'
-import { formatQuantity } from '@/domain/format'
+import { formatCount, formatQuantity } from '@/domain/format'
 import { findBrokenRecords } from '@/domain/session/personal-records'
 import { useStores } from '@/hooks/use-app-context'
 import { useGoBack } from '@/hooks/use-go-back'
@@ -29,6 +29,10 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.md },
   save: { flex: 1 },
 })
+
+function getRecoveryMessage({ gameResult }: Workout): string {
+  return `Skipline closed before it was saved. Save it now${gameResult ? ` with its score of ${formatCount(gameResult.score)}` : ''}, or discard it.`
+}
 
 export function WorkoutSummary({ workout, isRecovered }: { workout: Workout, isRecovered: boolean }): ReactNode {
   const router = useRouter()
@@ -75,7 +79,7 @@ export function WorkoutSummary({ workout, isRecovered }: { workout: Workout, isR
     <View style={styles.screen}>
       <Screen footer={footer}>
         <View style={styles.top}>
-          {isRecovered && <Banner icon="restore" tint="sky" title="We kept your workout" message="Skipline closed before it was saved. Save it now, or discard it." />}
+          {isRecovered && <Banner icon="restore" tint="sky" title="We kept your workout" message={getRecoveryMessage(workout)} />}
           <WorkoutHero workout={workout} records={records} />
         </View>
         <WorkoutStatsCard workout={workout} />
