@@ -51,6 +51,11 @@ export async function startStandInServer(options: StandInServerOptions): Promise
   const api = buildServer(dependencies)
   // Only the browser preview needs CORS; a phone app does not.
   await api.register(cors, { origin: PREVIEW_ORIGIN, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: ['retry-after'], maxAge: 600 })
+  // The session check replies before the CORS plugin's hook runs, and a browser hides a reply without this header.
+  api.addHook('onSend', async ({ headers: { origin = '' } }, reply) => {
+    if (reply.statusCode === 401 && PREVIEW_ORIGIN.test(origin))
+      reply.header('access-control-allow-origin', origin)
+  })
 
   async function stopServer(): Promise<void> {
     await api.close()

@@ -8,6 +8,7 @@ import { completeFreeJump, launchWithCamera } from '../support/workout-steps'
 
 const EMAIL = 'sam@skipline.test'
 const SYNC_INTERVAL_MS = 30_000
+const SESSION_EXPIRY_MS = 181 * 24 * 60 * 60 * 1000
 
 const getSyncSwitch = app => app.page.getByRole('switch', { name: 'Cloud sync' })
 const getWorkoutRows = app => app.page.getByTestId('workout-row')
@@ -66,6 +67,20 @@ test('fault 18: a workout deleted on A while B is offline stays deleted', async 
   await deviceA.advanceClock(SYNC_INTERVAL_MS)
   await waitForCloudRecords(server, [{ deleted: true }])
   await expect(getWorkoutRows(deviceA)).toHaveCount(0)
+})
+
+test('returns to sign-in on a 401 and keeps the workouts', async ({ app, server }) => {
+  await app.launch()
+  await storeWorkouts(app, [createWorkoutFixture({ localDate: toLocalDate(Date.now()) })])
+  await signIn(app, server, { email: EMAIL, alias: 'Sam' })
+  server.advanceTime(SESSION_EXPIRY_MS)
+
+  await app.navigateTo('/duels')
+  await expect(app.getText('Please sign in again')).toBeVisible()
+  await app.pressButton('Close')
+
+  await app.navigateTo('/history')
+  await expect(getWorkoutRows(app)).toHaveCount(1)
 })
 
 test('sends no request while signed out', async ({ app, server }) => {

@@ -70,6 +70,17 @@ test('sign-in and account', async ({ app, server }) => {
   await captureText(app, 'Upload them', 'account-upload-question')
   await app.pressButton('Upload them')
   await captureText(app, 'Your Pro is with another account', 'account-purchase-conflict')
+  await app.pressButton('Move Pro here')
+  await expect(app.getText('Up to date')).toBeVisible()
+  await app.page.evaluate(() => window.skipline.services.billing.refund())
+  await captureText(app, 'Pro has ended', 'account-pro-ended')
+
+  await server.reset()
+  await setOnline(app, false)
+  await setOnline(app, true)
+  await captureText(app, 'Please sign in again', 'sign-in-expired')
+  await app.pressButton('Close')
+  await captureText(app, 'Sign in again', 'account-session-expired')
 })
 
 test('leaderboards', async ({ app, server }) => {
@@ -88,6 +99,9 @@ test('leaderboards', async ({ app, server }) => {
   await captureText(app, /behind/, 'leaderboards-speed')
   await app.page.getByRole('radio', { name: 'Today' }).click()
   await captureText(app, /behind/, 'leaderboards-daily')
+  await app.pressButton('Leave the leaderboards')
+  await captureScreen(app, 'leaderboards-leave')
+  await app.pressButton('Cancel')
   await setOnline(app, false)
   await captureText(app, 'Leaderboards need a connection', 'leaderboards-offline')
 })
@@ -105,16 +119,25 @@ test('duels without history', async ({ app, server }) => {
   await app.pressButton('Join duel')
   await captureText(app, /^No duel has that code/, 'duels-code-unknown')
   await app.pressButton('Close')
+  await app.pressButton('Discard')
   await app.pressButton('Challenge')
   await captureText(app, 'Find your friends', 'duel-new-connect')
   await seedWithLongAliases(server)
+  await app.page.evaluate(() => window.skipline.services.gameService.setPlayerStatus('friendsHidden'))
   await app.pressButton('Connect Game Center')
+  await captureText(app, 'Your friends list is private', 'duel-new-friends-private')
+  await app.page.evaluate(() => window.skipline.services.gameService.setPlayerStatus('signedIn'))
+  await app.pressButton('Try again')
   await captureText(app, LONG_ALIAS, 'duel-new-friends')
   await setOnline(app, false)
   await app.pressButton(/Invite with a code/)
   await captureText(app, /^Your invite code appears/, 'duel-queued')
   await setOnline(app, true)
   await captureText(app, 'Share', 'duel-invite')
+  await app.pressButton('Withdraw challenge')
+  await captureScreen(app, 'duel-withdraw')
+  await app.pressButton('Withdraw')
+  await captureText(app, 'Duel called off', 'duel-called-off')
 })
 
 test('duels in each state', async ({ app, server }) => {
@@ -125,7 +148,7 @@ test('duels in each state', async ({ app, server }) => {
   await app.navigateTo('/duels')
   await captureText(app, 'Finished', 'duels-list')
 
-  const rowLabelByName = { received: 'Challenged you', waiting: 'Their turn', won: 'Won', lost: 'Lost', draw: 'Draw' }
+  const rowLabelByName = { received: 'Challenged you', playable: 'Your turn', waiting: 'Their turn', won: 'Won', lost: 'Lost', draw: 'Draw' }
   for (const [name, label] of Object.entries(rowLabelByName)) {
     await app.pressButton(new RegExp(`, ${label},`))
     await captureScreen(app, `duel-${name}`)

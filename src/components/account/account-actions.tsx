@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import { describeRequestError } from '@/api/error-messages'
-import { AppText } from '@/components/ui/app-text'
+import { Banner } from '@/components/ui/banner'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { ListRow } from '@/components/ui/list-row'
 import { useDeleteAccount } from '@/hooks/queries/account-queries'
@@ -66,7 +66,7 @@ export function DeleteAccountRow({ accountId }: { accountId: string }): ReactNod
         onConfirm={confirmDeletion}
         onCancel={cancelDeletion}
       >
-        {deletion.isError && <AppText role="alert" variant="small" color="danger" align="center">{describeRequestError(deletion.error)}</AppText>}
+        {deletion.isError && <Banner icon="alert-circle-outline" tint="rose" message={describeRequestError(deletion.error)} />}
       </ConfirmDialog>
     </>
   )

@@ -1,6 +1,5 @@
 import { useState } from 'react'
 
-import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Sheet } from '@/components/ui/sheet'
 
 import { AliasForm } from './alias-form'
@@ -10,20 +9,9 @@ import type { ReactNode } from 'react'
 
 export function AliasSheet({ account, onClose }: { account: Account, onClose: () => void }): ReactNode {
   const [typedAlias, setTypedAlias] = useState(account.alias)
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false)
   return (
-    <Sheet isVisible title="Your name" onClose={() => typedAlias === account.alias ? onClose() : setIsConfirmingClose(true)}>
+    <Sheet isVisible title="Your name" discardMessage={typedAlias === account.alias ? undefined : 'The name you typed has not been saved.'} onClose={onClose}>
       <AliasForm account={account} onChangeText={setTypedAlias} onSaved={onClose} />
-      <ConfirmDialog
-        isVisible={isConfirmingClose}
-        title="Discard this change?"
-        message="The name you typed has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingClose(false)}
-      />
     </Sheet>
   )
 }

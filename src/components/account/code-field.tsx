@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { createThemedStyles, useTheme } from '@/theme/theme'
 import { radius, spacing } from '@/theme/tokens'
 import { SIGN_IN_CODE_LENGTH } from '@contracts/account'
@@ -38,6 +39,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 export function CodeField({ code, error, onChangeCode }: CodeFieldProps): ReactNode {
   const styles = useStyles()
   const { scheme } = useTheme()
+  useAnnouncement(error)
   return (
     <View style={styles.field}>
       <View>

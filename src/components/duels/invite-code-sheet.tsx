@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router'
+import { useState } from 'react'
 
 import { RequestForm } from '@/components/account/request-form'
 import { Sheet } from '@/components/ui/sheet'
@@ -11,6 +12,7 @@ import type { ReactNode } from 'react'
 
 export function InviteCodeSheet({ accountId, onClose }: { accountId: string, onClose: () => void }): ReactNode {
   const router = useRouter()
+  const [typedCode, setTypedCode] = useState('')
   const { mutateAsync: joinDuel } = useJoinDuel(accountId)
 
   async function submitCode(inviteCode: string): Promise<void> {
@@ -20,7 +22,7 @@ export function InviteCodeSheet({ accountId, onClose }: { accountId: string, onC
   }
 
   return (
-    <Sheet isVisible title="Join a duel" onClose={onClose}>
+    <Sheet isVisible title="Join a duel" discardMessage={typedCode === '' ? undefined : 'You haven’t joined a duel with the code you typed.'} onClose={onClose}>
       <RequestForm
         label="Invite code"
         placeholder="XXXX-XXXX"
@@ -29,6 +31,7 @@ export function InviteCodeSheet({ accountId, onClose }: { accountId: string, onC
         autoCapitalize="characters"
         schema={inviteInputSchema}
         submitLabel="Join duel"
+        onChangeText={setTypedCode}
         onSubmit={submitCode}
       />
     </Sheet>
