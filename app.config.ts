@@ -14,6 +14,8 @@ const config: ExpoConfig = {
   icon: './src/assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // Signs the watch target.
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSCameraUsageDescription: 'Skipline watches you through the camera to count your jumps. The picture never leaves your phone.',
@@ -47,6 +49,7 @@ const config: ExpoConfig = {
       playGamesClientId: process.env.PLAY_GAMES_CLIENT_ID,
       playGamesLeaderboardIds: process.env.PLAY_GAMES_LEADERBOARD_IDS,
     }],
+    '@bacons/apple-targets',
     './plugins/with-local-notifications-only',
     ['expo-notifications', { icon: './src/assets/images/notification-icon.png', color: '#F97316' }],
     ['expo-sensors', { motionPermission: 'Skipline counts jumps from your earbuds’ motion, and stops counting while you carry your phone.' }],

@@ -11,6 +11,7 @@ import { NotificationSection } from '@dev/control-panel/notification-section'
 import { PanelChoice } from '@dev/control-panel/panel-controls'
 import { PhoneSection } from '@dev/control-panel/phone-section'
 import { SeedSection } from '@dev/control-panel/seed-section'
+import { WearablesSection } from '@dev/control-panel/wearables-section'
 
 import { CameraInputSection } from './image-camera/camera-input-section'
 
@@ -31,6 +32,7 @@ export function PreviewPanel({ services, storage, clockDriver, cameraInput }: Om
       <PanelChoice title="Clock" options={{ 'Stopped': 0, '1×': 1, '4×': 4, '16×': 16 }} getValue={clockDriver.getRate} setValue={clockDriver.setRate} />
       <PanelChoice title="Connectivity" options={{ Online: true, Offline: false }} getValue={services.networkStatus.isOnline} setValue={services.networkStatus.setOnline} />
       <PhoneSection services={services} />
+      <WearablesSection services={services} />
       <HealthSection healthStore={services.healthStore} />
       <SeedSection />
       <BillingSection billing={services.billing} />

@@ -19,6 +19,8 @@ import { createStandInSystemSettings } from './stand-in-system-settings'
 import { createStandInTextSharing } from './stand-in-text-sharing'
 import { StandInTimePicker } from './stand-in-time-picker'
 import { createStandInTokenStorage } from './stand-in-token-storage'
+import { createStandInEarbuds } from './wearables/stand-in-earbuds'
+import { createStandInWatch } from './wearables/stand-in-watch'
 
 import type { AppServices } from '@/services/app-services'
 import type { KeyValueStorage } from '@/services/storage/key-value-storage'
@@ -49,6 +51,7 @@ export function createStandInServices({ storage, apiUrl, logPushCall, storeAccou
     billing: createFakeBilling({ clock, createId, networkStatus, accountStorage: storeAccountStorage }),
     clock,
     createId,
+    earbudMotion: createStandInEarbuds(clock),
     fileSharing: createStandInFileSharing(),
     gameService: createFakeGameService(networkStatus),
     healthStore: createFakeHealthStore(),
@@ -67,5 +70,6 @@ export function createStandInServices({ storage, apiUrl, logPushCall, storeAccou
     textSharing: createStandInTextSharing(),
     timePicker: { View: StandInTimePicker },
     tokenStorage: createStandInTokenStorage(storeAccountStorage),
+    watchConnection: createStandInWatch({ clock, createId }),
   } satisfies AppServices
 }

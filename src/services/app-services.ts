@@ -3,6 +3,7 @@ import type { AppActivity } from './app-activity/app-activity'
 import type { Appearance } from './appearance/appearance'
 import type { Billing } from './billing/billing'
 import type { Clock } from './clock/clock'
+import type { EarbudMotion } from './earbud-motion/earbud-motion'
 import type { FileSharing } from './file-sharing/file-sharing'
 import type { GameService } from './game-service/game-service'
 import type { HealthStore } from './health-store/health-store'
@@ -21,6 +22,7 @@ import type { SystemSettings } from './system-settings/system-settings'
 import type { TextSharing } from './text-sharing/text-sharing'
 import type { TimePicker } from './time-picker/time-picker'
 import type { TokenStorage } from './token-storage/token-storage'
+import type { WatchConnection } from './watch-connection/watch-connection'
 
 /** Everything the app takes from the device. An entry point passes the implementations. */
 export interface AppServices {
@@ -31,6 +33,7 @@ export interface AppServices {
   clock: Clock
   /** Returns a random UUID. */
   createId: () => string
+  earbudMotion: EarbudMotion
   fileSharing: FileSharing
   gameService: GameService
   healthStore: HealthStore
@@ -49,4 +52,5 @@ export interface AppServices {
   textSharing: TextSharing
   timePicker: TimePicker
   tokenStorage: TokenStorage
+  watchConnection: WatchConnection
 }

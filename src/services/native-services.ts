@@ -7,6 +7,8 @@ import { nativeAppActivity } from './app-activity/native-app-activity'
 import { nativeAppearance } from './appearance/native-appearance'
 import { createNativeBilling } from './billing/native-billing'
 import { systemClock } from './clock/system-clock'
+import { unsupportedEarbudMotion } from './earbud-motion/earbud-motion'
+import { createNativeEarbudMotion } from './earbud-motion/native-earbud-motion'
 import { nativeFileSharing } from './file-sharing/native-file-sharing'
 import { createNativeGameService } from './game-service/native-game-service'
 import { appleHealthStore } from './health-store/apple-health-store'
@@ -24,6 +26,8 @@ import { nativeSpeech } from './speech/native-speech'
 import { nativeTextSharing } from './text-sharing/native-text-sharing'
 import { NativeTimePicker } from './time-picker/native-time-picker'
 import { createSecureTokenStorage } from './token-storage/secure-token-storage'
+import { createNativeWatchConnection } from './watch-connection/native-watch-connection'
+import { unsupportedWatchConnection } from './watch-connection/watch-connection'
 
 import type { AppServices } from './app-services'
 
@@ -35,6 +39,7 @@ export function createNativeServices(): AppServices {
     billing: createNativeBilling(systemClock),
     clock: systemClock,
     createId: randomUUID,
+    earbudMotion: Platform.OS === 'ios' ? createNativeEarbudMotion(systemClock) : unsupportedEarbudMotion,
     fileSharing: nativeFileSharing,
     gameService: createNativeGameService(),
     healthStore: Platform.OS === 'ios' ? appleHealthStore : healthConnectStore,
@@ -53,5 +58,6 @@ export function createNativeServices(): AppServices {
     textSharing: nativeTextSharing,
     timePicker: { View: NativeTimePicker },
     tokenStorage: createSecureTokenStorage(),
+    watchConnection: Platform.OS === 'ios' ? createNativeWatchConnection() : unsupportedWatchConnection,
   }
 }

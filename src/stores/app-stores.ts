@@ -15,6 +15,7 @@ import { migrateStorage } from './persistence/migrate-storage'
 import { createPersistedStore } from './persistence/persisted-store'
 import { createPlanStore } from './plan-store'
 import { createDraftStore } from './session/draft-store'
+import { createWatchLinkStore } from './session/watch-link-store'
 import { createWorkoutStore } from './workouts/workout-store'
 
 import type { AccountStore } from './account-store'
@@ -27,6 +28,7 @@ import type { OutboxStore } from './outbox-store'
 import type { PersistedStore, ReadableStore } from './persistence/persisted-store'
 import type { PlanStore } from './plan-store'
 import type { DraftStore } from './session/draft-store'
+import type { WatchLinkStore } from './session/watch-link-store'
 import type { WorkoutStore } from './workouts/workout-store'
 import type { StoredFacts } from '@/domain/achievements/achievement'
 import type { Profile } from '@/domain/profile'
@@ -49,6 +51,7 @@ export interface AppStores {
   profile: PersistedStore<Profile>
   /** The cache of server state. It is not persisted. */
   queryClient: QueryClient
+  watchLinks: WatchLinkStore
   workouts: WorkoutStore
 }
 
@@ -67,6 +70,7 @@ export function createAppStores({ clock, createId, storage }: Pick<AppServices, 
     plans: createPlanStore({ clock, createId, storage }),
     profile: createPersistedStore(storage, { key: 'profile', schema: profileSchema, initialState: createDefaultProfile(createId()) }),
     queryClient: createQueryClient(),
+    watchLinks: createWatchLinkStore(storage),
     workouts: createWorkoutStore(storage, clock),
   }
   return { ...stores, achievementFacts: createAchievementFactsStore(stores) }

@@ -19,14 +19,21 @@ export interface PlanStore extends ReadableStore<PlanState> {
   updatePlan: (planId: string, fields: PlanFields) => void
   deletePlan: (planId: string) => void
   setActivePlan: (planId: string | null) => void
+  /** For a workout that arrives from the watch after the active plan has changed. */
+  getActivePlanIdAt: (wallTimeMs: number) => string | null
 }
 
 /** `active` is stored once for all plans, so that an interrupted write cannot leave two active. */
-const activationSchema = z.object({ activePlanId: z.uuid().nullable(), goalPeriods: z.array(goalPeriodSchema) })
+const activationSchema = z.object({
+  activePlanId: z.uuid().nullable(),
+  goalPeriods: z.array(goalPeriodSchema),
+  /** Each earlier value of `activePlanId`, oldest first. */
+  pastActivations: z.array(z.object({ planId: z.uuid().nullable(), endWallTimeMs: z.number() })).default([]),
+})
 
 export function createPlanStore({ clock, createId, storage }: Pick<AppServices, 'clock' | 'createId' | 'storage'>): PlanStore {
   const storedPlans = createPersistedCollection(storage, { keyPrefix: 'plan:', schema: planSchema.omit({ active: true }) })
-  const activation = createPersistedStore(storage, { key: 'planActivation', schema: activationSchema, initialState: { activePlanId: null, goalPeriods: [] } })
+  const activation = createPersistedStore(storage, { key: 'planActivation', schema: activationSchema, initialState: { activePlanId: null, goalPeriods: [], pastActivations: [] } })
   const getToday = (): string => toLocalDate(clock.getWallTimeMs())
 
   function readState(): PlanState {
@@ -40,7 +47,10 @@ export function createPlanStore({ clock, createId, storage }: Pick<AppServices, 
   function saveState(state: PlanState): void {
     const removedPlans = store.getState().plans.filter(({ id }) => !state.plans.some(plan => plan.id === id))
     state.plans.forEach(plan => storedPlans.put(plan))
-    activation.update({ activePlanId: selectActivePlan(state)?.id ?? null, goalPeriods: state.goalPeriods })
+    const { activePlanId: previousPlanId, pastActivations } = activation.getState()
+    const activePlanId = selectActivePlan(state)?.id ?? null
+    const endedActivations = activePlanId === previousPlanId ? [] : [{ planId: previousPlanId, endWallTimeMs: clock.getWallTimeMs() }]
+    activation.update({ activePlanId, goalPeriods: state.goalPeriods, pastActivations: [...pastActivations, ...endedActivations] })
     removedPlans.forEach(plan => storedPlans.remove(plan.id))
     setState(state, true)
   }
@@ -51,5 +61,10 @@ export function createPlanStore({ clock, createId, storage }: Pick<AppServices, 
     updatePlan: (planId, fields) => saveState(updatePlan(store.getState(), planId, fields, getToday())),
     deletePlan: planId => saveState(removePlan(store.getState(), planId, getToday())),
     setActivePlan: planId => saveState(setActivePlan(store.getState(), planId, getToday())),
+    getActivePlanIdAt(wallTimeMs) {
+      const { activePlanId, pastActivations } = activation.getState()
+      const pastActivation = pastActivations.find(({ endWallTimeMs }) => wallTimeMs < endWallTimeMs)
+      return pastActivation ? pastActivation.planId : activePlanId
+    },
   }
 }

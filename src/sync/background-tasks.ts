@@ -4,6 +4,7 @@ import { startHealthSync } from './health-sync'
 import { startNotificationPermissionTask } from './notification-permission-task'
 import { startOnlineTasks } from './online-tasks'
 import { startReminderTask } from './reminder-task'
+import { startWatchHandoff } from './watch-handoff'
 
 import type { AppContext, BackgroundTask } from './app-context'
 
@@ -14,6 +15,8 @@ const BACKGROUND_TASKS: BackgroundTask[] = [
   startEntitlementRefresh,
   startNotificationPermissionTask,
   startReminderTask,
+  // Last, so that the tasks that react to a save are listening before a handoff arrives.
+  startWatchHandoff,
 ]
 
 /** Returns the function that stops every task. */

@@ -12,6 +12,11 @@ const EXPLANATIONS: Record<SourcePermission, { icon: IconName, title: string, me
     title: 'Camera access is off',
     message: 'Skipline counts your jumps by watching you move. The video never leaves your phone. You can allow the camera in Settings.',
   },
+  motion: {
+    icon: 'earbuds-off-outline',
+    title: 'Motion access is off',
+    message: 'Skipline counts your jumps from the motion of your earbuds. You can allow Motion & Fitness in Settings.',
+  },
 }
 
 export function PermissionDeniedView({ permission, secondaryAction }: { permission: SourcePermission, secondaryAction: ButtonProps }): ReactNode {

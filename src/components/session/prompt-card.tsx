@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
 import { useAnnouncement } from '@/hooks/use-announcement'
-import { darkColors } from '@/theme/colors'
 import { radius, spacing } from '@/theme/tokens'
+
+import { PROMPT_TONES } from './prompt-tones'
 
 import type { IconName } from '@/components/ui/icon'
 import type { ReactNode } from 'react'
@@ -13,14 +14,8 @@ export interface PromptContent {
   icon: IconName
   title: string
   message: string
-  tone?: keyof typeof TONES
+  tone?: keyof typeof PROMPT_TONES
 }
-
-const TONES = {
-  neutral: { background: 'rgba(9, 9, 11, 0.82)', foreground: darkColors.text },
-  warning: { background: darkColors.warning, foreground: darkColors.onAccent },
-  success: { background: darkColors.success, foreground: darkColors.onAccent },
-} as const
 
 const COMPACT_WINDOW_HEIGHT = 700
 
@@ -31,7 +26,7 @@ const styles = StyleSheet.create({
 
 /** An instruction whose colour and title are readable from jumping distance. */
 export function PromptCard({ icon, title, message, tone = 'neutral' }: PromptContent): ReactNode {
-  const { background, foreground: color } = TONES[tone]
+  const { background, foreground: color } = PROMPT_TONES[tone]
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT
   useAnnouncement(`${title}. ${message}`)
   return (

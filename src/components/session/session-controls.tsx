@@ -17,6 +17,8 @@ interface SessionControlsProps {
   onEnd: () => void
   /** Takes the place of Pause until the session has started. */
   setupAction?: ButtonProps
+  /** Takes the place of Pause and Resume while the source has a problem. */
+  recoveryAction?: ButtonProps
 }
 
 const CONTROL_HEIGHT = 60
@@ -32,7 +34,7 @@ const styles = StyleSheet.create({
 })
 
 /** Mute, Pause or Resume, and End. */
-export function SessionControls({ session, onEnd, setupAction }: SessionControlsProps): ReactNode {
+export function SessionControls({ session, onEnd, setupAction, recoveryAction }: SessionControlsProps): ReactNode {
   const isResumable = useStore(session, state => state.pauseReason !== null && state.pauseReason !== 'outOfView')
   const hasStarted = useStore(session, state => state.hasStarted)
   const isStacked = useWindowDimensions().fontScale > MAX_ONE_LINE_FONT_SCALE
@@ -45,7 +47,7 @@ export function SessionControls({ session, onEnd, setupAction }: SessionControls
     return MODE_RULES[session.config.mode].canPause ? { label: 'Pause', icon: 'pause', onPress: () => session.pause('user') } : undefined
   }
 
-  const mainAction = getMainAction()
+  const mainAction = recoveryAction ?? getMainAction()
   return (
     <View style={styles.controls}>
       {mainAction && isStacked && <Button size="large" {...mainAction} />}

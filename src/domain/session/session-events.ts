@@ -98,7 +98,8 @@ function isCountingAt(state: SessionState, timeMs: number): boolean {
     && findSegmentIndex(state, getElapsedMs(state, timeMs)) !== null
 }
 
-function appendJump(state: SessionState, playerIndex: PlayerIndex, jumpMs: number): boolean {
+/** `jumpMs` is in elapsed time. Returns `false` for a jump that is out of order or past the target. */
+export function appendJump(state: SessionState, playerIndex: PlayerIndex, jumpMs: number): boolean {
   const player = state.players[playerIndex]
   const previousJumpMs = player.jumpTimesMs.at(-1) ?? -Infinity
   if (jumpMs < previousJumpMs || player.jumpTimesMs.length === getTargetJumpCount(state.config))

@@ -1,6 +1,6 @@
 import { COUNTDOWN_MS, getClockMs, getElapsedMs, isPhoneCarried } from './session-state'
 import { getOutOfViewDeadlineMs } from './session-transitions'
-import { isCameraSource } from './workout-config'
+import { getTimeLimitMs, isCameraSource } from './workout-config'
 import { findSegmentIndex, getIntervalPhase, MAX_STREAK_GAP_MS } from './workout-timeline'
 
 import type { FramingIssue } from './framing'
@@ -72,7 +72,8 @@ function getViewFields(state: SessionState) {
 
 export function createSessionSnapshot(state: SessionState): SessionSnapshot {
   const [player, rightPlayer] = state.players
-  const clockMs = getClockMs(state)
+  // The clock passes the limit while the phone waits for a watch to report the end.
+  const clockMs = Math.min(getClockMs(state), getTimeLimitMs(state.config))
   const streakLength = getCurrentStreakLength(state, player)
   return {
     ...getPhaseFields(state, clockMs),

@@ -93,10 +93,12 @@ function advanceRunning(state: SessionState): void {
 
 /** Makes the transitions that are due by `state.nowMs`. Each takes effect at its own time, so a late tick causes no drift. */
 export function advanceSession(state: SessionState): void {
-  if (state.status === 'framing' && !MODE_RULES[state.config.mode].startsOnFirstJump && isReadyForCountdown(state))
+  // The watch starts and ends its own workout: it may have been paused while the phone was locked.
+  const ownsTimeline = state.source !== 'watch'
+  if (ownsTimeline && state.status === 'framing' && !MODE_RULES[state.config.mode].startsOnFirstJump && isReadyForCountdown(state))
     setStatus(state, 'countdown', state.nowMs)
   if (state.status === 'countdown')
     advanceCountdown(state)
-  if (state.status === 'running')
+  if (ownsTimeline && state.status === 'running')
     advanceRunning(state)
 }

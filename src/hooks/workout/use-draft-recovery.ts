@@ -4,21 +4,25 @@ import { useCallback } from 'react'
 import { isWorkoutSaveable } from '@/domain/session/workout-recording'
 import { useServices, useStores } from '@/hooks/use-app-context'
 import { buildPlayerWorkouts } from '@/stores/session/draft-workouts'
+import { MAX_WORKOUT_DURATION_SEC } from '@contracts/workout'
 
 import { getSummaryHref } from './use-start-workout'
 
 /** For Home. No workout runs while Home is in front, so a draft found then was left by a crash: its Summary is offered. */
 export function useDraftRecovery(): void {
-  const { drafts, workouts } = useStores()
-  const { createId } = useServices()
+  const { drafts, watchLinks, workouts } = useStores()
+  const { clock, createId } = useServices()
   const router = useRouter()
 
   useFocusEffect(useCallback(() => {
     for (const draft of drafts.getState().values()) {
+      // The watch has carried on, and will hand over the whole workout. The draft is the fallback if it never does.
+      if (watchLinks.isOrphaned(draft.id) && clock.getWallTimeMs() - Date.parse(draft.recording.startedAt) < MAX_WORKOUT_DURATION_SEC * 1000)
+        continue
       const isUnsaved = workouts.getRecord(draft.id) === undefined
       if (isUnsaved && buildPlayerWorkouts(draft, { createId, weightKg: null, wallTimeMs: 0 }).some(isWorkoutSaveable))
         return router.navigate(getSummaryHref(draft.id))
       drafts.remove(draft.id)
     }
-  }, [createId, drafts, router, workouts]))
+  }, [clock, createId, drafts, router, watchLinks, workouts]))
 }

@@ -1,20 +1,14 @@
+import { createOffsetEstimator } from '@/services/clock/offset-estimator'
+
 import type { CameraSample } from './pose-camera'
 import type { Clock } from '@/services/clock/clock'
 
-/** A larger delay means that one of the two clocks stopped while the device slept. */
-const MAX_DELIVERY_DELAY_MS = 2000
-
-/**
- * Returns a function that moves a sample from the sensor's clock to `clock`; call it on arrival.
- * The offset is the smallest delay seen, so a late delivery does not distort the time between jumps.
- */
+/** Returns a function that moves a sample from the sensor's clock to `clock`; call it on arrival. */
 export function createSampleTimeConverter(clock: Clock): (sensorSample: CameraSample) => CameraSample {
-  let offsetMs = Infinity
+  const estimateOffsetMs = createOffsetEstimator(clock)
   let previousTimestampMs = -Infinity
   return (sensorSample) => {
-    const observedOffsetMs = clock.getMonotonicMs() - sensorSample.timestampMs
-    if (observedOffsetMs < offsetMs || observedOffsetMs > offsetMs + MAX_DELIVERY_DELAY_MS)
-      offsetMs = observedOffsetMs
+    const offsetMs = estimateOffsetMs(sensorSample.timestampMs)
     const timestampMs = Math.max(sensorSample.timestampMs + offsetMs, previousTimestampMs)
     previousTimestampMs = timestampMs
     return {

@@ -241,9 +241,10 @@ describe('pauses', () => {
   })
 
   it('keeps a watch workout running in the background', () => {
-    const { session, jump } = startRunning(INTERVAL, 'watch')
+    const { session, jump } = createSessionDriver(FREE, 'watch')
+    jump(1)
     session.setForeground(false)
-    jump(10)
+    jump(9)
     expect(session.getState()).toMatchObject({ status: 'running', jumpCount: 10 })
   })
 

@@ -8,6 +8,8 @@ import { isPhoneTilted, updatePhonePosture } from '@/domain/session/phone-postur
 import { applySessionEvent, recordJump } from '@/domain/session/session-events'
 import { createRecording, createSessionSnapshot } from '@/domain/session/session-snapshot'
 import { createSessionState, getClockMs } from '@/domain/session/session-state'
+import { toClockMs } from '@/domain/session/workout-timeline'
+import { mirrorWatchReport } from '@/domain/watch/session-mirror'
 
 import type { PhoneMotionSample, PhonePosture } from '@/domain/session/phone-posture'
 import type { SessionEvent } from '@/domain/session/session-events'
@@ -15,6 +17,7 @@ import type { SessionSnapshot } from '@/domain/session/session-snapshot'
 import type { FinishReason, PauseReason, PlayerIndex } from '@/domain/session/session-state'
 import type { WorkoutConfig } from '@/domain/session/workout-config'
 import type { WorkoutRecording } from '@/domain/session/workout-recording'
+import type { WatchReport } from '@/domain/watch/watch-messages'
 import type { GameJump } from '@/games/simulation'
 import type { CancelTimer, Clock } from '@/services/clock/clock'
 import type { CameraSample } from '@/services/pose-camera/pose-camera'
@@ -44,6 +47,8 @@ export interface WorkoutSession extends Pick<StoreApi<WorkoutSessionState>, 'get
   setForeground: (isForeground: boolean) => void
   /** `timeMs` is when the jump happened, on the monotonic `Clock`. */
   addJump: (timeMs: number, playerIndex?: PlayerIndex) => void
+  /** Takes the status, pauses and jumps of a linked workout from the watch. */
+  mirrorWatchReport: (report: WatchReport) => void
   handleCameraSample: (sample: CameraSample) => void
   handlePhoneMotion: (sample: PhoneMotionSample) => void
   /** Reports each jump that counts, with its time on the workout clock. */
@@ -105,6 +110,13 @@ export function createWorkoutSession({ id, config, planId, source, clock }: Work
       posture = null
       frameRateMonitor = createFrameRateMonitor()
       dispatch({ type: 'switchSource', source: nextSource })
+    },
+    mirrorWatchReport(report) {
+      const jumpTimesMs = mirrorWatchReport(state, report, getNowMs())
+      startedAt = report.startedAt ?? startedAt
+      publishState()
+      for (const jumpMs of jumpTimesMs)
+        jumpListeners.forEach(listener => listener({ timeMs: toClockMs(state.pauses, jumpMs), playerIndex: 0 }))
     },
     handleCameraSample({ timestampMs, players }) {
       stepFrameRateMonitor(frameRateMonitor, timestampMs)

@@ -163,6 +163,17 @@ export class Painter {
     canvas.restore()
   }
 
+  /** Draws `drawShape`, then `drawOverlay` on its pixels only. It costs two offscreen layers the size of the clip. */
+  drawMasked(drawShape: () => void, drawOverlay: () => void): void {
+    const canvas = this.target
+    canvas.saveLayer()
+    drawShape()
+    canvas.saveLayer(this.resources.maskPaint)
+    drawOverlay()
+    canvas.restore()
+    canvas.restore()
+  }
+
   /**
    * Records `draw` once per `key` and replays it with one call afterwards. `draw` may depend on
    * the viewport, but on nothing else that `key` does not name.

@@ -8,6 +8,7 @@ export type SkiaApi = typeof Skia
 const STROKE_STYLE: SkPaintStyle.Stroke = 1
 const ROUND_CAP: StrokeCap.Round = 1
 const ROUND_JOIN: StrokeJoin.Round = 1
+const SOURCE_ATOP_BLEND_MODE: BlendMode.SrcATop = 9
 const PLUS_BLEND_MODE: BlendMode.Plus = 12
 const CLAMP_TILE_MODE: TileMode.Clamp = 0
 
@@ -17,6 +18,8 @@ export const BASE_FONT_SIZE = 32
 /** The native objects of one scene. Each is created on first use and lives until `dispose`. */
 export class SkiaResources {
   readonly font: SkFont
+  /** Composites a layer only where the layer beneath it is opaque. */
+  readonly maskPaint: SkPaint
   private readonly colors = new Map<string, SkColor>()
   private readonly paths = new Map<string, SkPath>()
   private readonly shaders = new Map<string, SkShader>()
@@ -26,6 +29,8 @@ export class SkiaResources {
 
   constructor(readonly skia: SkiaApi, typeface: SkTypeface) {
     this.font = skia.Font(typeface, BASE_FONT_SIZE)
+    this.maskPaint = skia.Paint()
+    this.maskPaint.setBlendMode(SOURCE_ATOP_BLEND_MODE)
   }
 
   /** The number of cached native objects. It stops growing once a scene has shown all of its art. */
@@ -74,6 +79,7 @@ export class SkiaResources {
       cache.clear()
     }
     this.font.dispose()
+    this.maskPaint.dispose()
   }
 
   private getColor(color: string): SkColor {

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react'
 const SCRIM_COLORS = ['rgba(0, 0, 0, 0.8)', 'rgba(0, 0, 0, 0.58)', 'rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.75)'] as const
 const SCRIM_LOCATIONS = [0, 0.36, 0.52, 0.82, 1] as const
 
-/** The backdrop of Live Workout. A source's stage draws it and feeds the session while it is mounted. */
+/** The backdrop of a camera workout. */
 export function SourceStage({ session, camera }: { session: WorkoutSession, camera: SessionCamera }): ReactNode {
   return (
     <View style={StyleSheet.absoluteFill}>

@@ -12,6 +12,7 @@ import { showToast } from '@/stores/toast-store'
 import { CameraSetupCard } from './camera-setup-card'
 import { SourceList } from './source-list'
 import { TargetCard } from './target-card'
+import { WearableHint } from './wearable-hint'
 
 import type { LiveWorkoutConfig } from '@/domain/session/workout-params'
 import type { ReactNode } from 'react'
@@ -33,6 +34,7 @@ export function SourcePicker({ config }: { config: LiveWorkoutConfig }): ReactNo
   }
   return (
     <Screen title={getWorkoutTitle(config)} leading="back">
+      <WearableHint />
       {isFreeJump && <SectionHeader title="Target" />}
       {isFreeJump && <TargetCard input={targetInput} />}
       <SectionHeader title="Start with" detail={isFreeJump ? undefined : describeWorkoutConfig(config)} />

@@ -1,0 +1,170 @@
+import { createStandInWatch } from '@dev/stand-ins/wearables/stand-in-watch'
+import { flushPromises } from '@test/app-context'
+import { createSessionDriver } from '@test/session-driver'
+
+import { startWatchFeed } from './watch-feed'
+
+const FREE = { mode: 'free' }
+const INTERVAL = { mode: 'interval', intervalConfig: { workSec: 20, restSec: 10, rounds: 3 } }
+const STEP_MS = 250
+
+function createRig(config = FREE, source = 'watch') {
+  const driver = createSessionDriver(config, source)
+  const watch = createStandInWatch({ clock: driver.clock, createId: () => crypto.randomUUID() })
+  const onStatus = jest.fn()
+  watch.setStatus('connected')
+
+  async function advanceClock(durationMs) {
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) {
+      await flushPromises()
+      driver.clock.advanceBy(STEP_MS)
+    }
+    await flushPromises()
+  }
+
+  return {
+    ...driver,
+    watch,
+    advanceClock,
+    getFeedStatus: () => onStatus.mock.lastCall?.[0],
+    startFeed: () => startWatchFeed(driver.session, { clock: driver.clock, watchConnection: watch }, onStatus),
+    async performJumps(jumpCount) {
+      watch.jump(jumpCount)
+      await advanceClock(jumpCount * 500 + 500)
+    },
+  }
+}
+
+function startRig(config) {
+  const rig = createRig(config)
+  rig.startFeed()
+  return rig
+}
+
+describe('linked workout', () => {
+  it('shows the watch’s count, pace and streak', async () => {
+    const { session, performJumps } = startRig()
+    await performJumps(20)
+    expect(session.getState()).toMatchObject({ status: 'running', jumpCount: 20, streakLength: 20, currentPace: 120 })
+  })
+
+  it.each([
+    ['phone', ({ session }) => session.pause('user'), ({ session }) => session.resume()],
+    ['watch', ({ watch }) => watch.pressButton('pause'), ({ watch }) => watch.pressButton('resume')],
+  ])('pauses and resumes from the %s', async (_, pause, resume) => {
+    const rig = startRig()
+    await rig.performJumps(10)
+    pause(rig)
+    await rig.advanceClock(500)
+    await rig.performJumps(20)
+    expect(rig.session.getState()).toMatchObject({ status: 'paused', jumpCount: 10, clockSec: 5 })
+    resume(rig)
+    await rig.advanceClock(500)
+    await rig.performJumps(4)
+    expect(rig.session.getState()).toMatchObject({ status: 'running', jumpCount: 14 })
+  })
+
+  it('is not unpaused by a reply that was already on its way', async () => {
+    const { clock, session, performJumps } = startRig()
+    await performJumps(4)
+    clock.advanceBy(STEP_MS)
+    session.pause('user')
+    await flushPromises()
+    expect(session.getState().status).toBe('paused')
+  })
+
+  it('ends on the watch when it is ended on the phone', async () => {
+    const { session, watch, performJumps } = startRig()
+    await performJumps(4)
+    session.finish('user')
+    expect(watch.getRunningWorkoutId()).toBeUndefined()
+  })
+
+  it('ends on the phone when it is ended on the watch', async () => {
+    const { session, watch, performJumps, advanceClock } = startRig()
+    await performJumps(4)
+    watch.pressButton('end')
+    await advanceClock(500)
+    expect(session.getState()).toMatchObject({ finishReason: 'user', jumpCount: 4 })
+  })
+
+  it('runs intervals to their end on the watch’s clock', async () => {
+    const { watch, advanceClock, buildWorkout } = startRig(INTERVAL)
+    watch.jump(Infinity)
+    await advanceClock(94_000)
+    expect(buildWorkout()).toMatchObject({ durationSec: 90, activeSec: 60, jumps: 120 })
+  })
+
+  it('ends at the target', async () => {
+    const { session, performJumps } = startRig({ mode: 'free', target: { unit: 'jumps', value: 50 } })
+    await performJumps(55)
+    expect(session.getState()).toMatchObject({ finishReason: 'completed', jumpCount: 50 })
+  })
+
+  it('carries on from another source with its jumps and its timer', async () => {
+    const { session, jump, startFeed, performJumps, advanceClock } = createRig(FREE, 'earbuds')
+    jump(10)
+    session.pause('sourceLost')
+    await advanceClock(30_000)
+    session.switchSource('watch')
+    startFeed()
+    await performJumps(10)
+    expect(session.getState()).toMatchObject({ jumpCount: 20, streakLength: 10, clockSec: 10 })
+  })
+
+  it.each([['busy', 'watchBusy'], ['healthDenied', 'watchHealthDenied']])('starts no countdown while the watch answers %s', async (refusal, expectedStatus) => {
+    const { session, watch, startFeed, advanceClock, getFeedStatus } = createRig(INTERVAL)
+    watch.setRefusal(refusal)
+    startFeed()
+    await advanceClock(5000)
+    expect([getFeedStatus(), session.getState().status]).toEqual([expectedStatus, 'framing'])
+  })
+})
+
+describe('linked workout out of range', () => {
+  it('says so only after 3 s', async () => {
+    const { watch, performJumps, advanceClock, getFeedStatus } = startRig()
+    await performJumps(2)
+    watch.setStatus('disconnected')
+    await advanceClock(2500)
+    expect(getFeedStatus()).toBe('counting')
+    await advanceClock(1000)
+    expect(getFeedStatus()).toBe('watchOutOfRange')
+  })
+
+  it('catches up on more jumps than one reply holds', async () => {
+    const { clock, session, watch, performJumps, advanceClock } = startRig()
+    await performJumps(1)
+    watch.setStatus('disconnected')
+    watch.jump(4100, 240)
+    clock.advanceBy(4101 * 250)
+    watch.setStatus('connected')
+    await advanceClock(1000)
+    expect(session.getState().jumpCount).toBe(4101)
+  })
+
+  it('does not end an interval workout that was paused on the watch meanwhile', async () => {
+    const { session, watch, advanceClock } = startRig(INTERVAL)
+    await advanceClock(8000)
+    watch.setStatus('disconnected')
+    watch.pressButton('pause')
+    await advanceClock(120_000)
+    watch.setStatus('connected')
+    await advanceClock(500)
+    expect(session.getState()).toMatchObject({ status: 'paused', clockSec: 5 })
+  })
+
+  it('learns the end from the handoff alone, with the watch’s start time', async () => {
+    const { session, watch, performJumps, advanceClock, buildWorkout } = startRig()
+    await advanceClock(500)
+    jest.spyOn(watch, 'sendRequest').mockRejectedValue(new Error('the watch app is closed'))
+    watch.setStatus('disconnected')
+    await performJumps(30)
+    watch.pressButton('end')
+    await advanceClock(60_000)
+    watch.setStatus('connected')
+    expect(session.getState().status).toBe('finished')
+    expect(buildWorkout()).toMatchObject({ jumps: 30, durationSec: 15 })
+    expect(Date.parse(buildWorkout().startedAt)).toBe(Date.UTC(2027, 0, 11, 9))
+  })
+})
