@@ -31,7 +31,7 @@ async function renderWorkout(source, prepare = () => {}) {
 describe('source picker', () => {
   it('greys out a watch until it connects', async () => {
     const { services } = await renderApp({ url: '/workout/source' })
-    expect(screen.getByRole('button', { name: /Watch.*Not connected/ })).toBeDisabled()
+    expect(screen.getByRole('button', { name: 'Watch', disabled: true })).toHaveTextContent(/Not connected/)
     await act(async () => services.watchConnection.setStatus('connected'))
     expect(screen.getByRole('button', { name: /Watch/ })).toBeEnabled()
   })
@@ -40,7 +40,7 @@ describe('source picker', () => {
     const { services } = await renderApp({ url: '/workout/source' })
     expect(screen.getByRole('button', { name: /Earbuds/ })).toBeEnabled()
     await act(async () => services.earbudMotion.setPermissionStatus('granted'))
-    expect(screen.getByRole('button', { name: /Earbuds.*Not connected/ })).toBeDisabled()
+    expect(screen.getByRole('button', { name: 'Earbuds', disabled: true })).toHaveTextContent(/Not connected/)
   })
 
   it('explains a refused motion permission, and starts no workout', async () => {

@@ -47,8 +47,8 @@ function drawCelebration(painter: Painter, { motion, companion, isReducedMotion 
   if (isReducedMotion)
     return
   drawFlash(painter, effect, { color: '#FFFFFF', radius: 130, durationMs: 450 })
-  drawRing(painter, effect, { color: companion.palette.light, radius: 130, durationMs: 700 })
-  drawBurst(painter, effect, { colors: CONFETTI_COLORS, count: 44, distance: 130, size: 4.4, durationMs: 2000, shape: 'shard', fallDistance: 60 })
+  drawRing(painter, effect, { color: companion.palette.light, radius: 92, durationMs: 700 })
+  drawBurst(painter, effect, { colors: CONFETTI_COLORS, count: 64, distance: 140, size: 4.4, durationMs: 2000, shape: 'shard', fallDistance: 60 })
   drawBurst(painter, { ...effect, id: 2 }, { colors: ['#FFFFFF', '#FDE68A'], count: 14, distance: 105, size: 8, durationMs: 1200, shape: 'star' })
 }
 
@@ -82,7 +82,7 @@ export function drawCompanionScene(painter: Painter, frame: CompanionFrame): voi
     drawPlants(painter, companion.plantPath, { color: plantColor, growth: easeOut(motion.revealFraction), ambientMs })
     drawFireflies(painter, isRevealed(motion.jumpCount) ? companion.palette.light : MYSTERY_PALETTE.light, ambientMs)
     drawLandingRipple(painter, frame)
-    drawCompanionFigure(painter, frame)
     drawCelebration(painter, frame)
+    drawCompanionFigure(painter, frame)
   })
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand'
 import { CompanionCanvas } from '@/components/companion/companion-canvas'
 import { CompanionCaption } from '@/components/companion/companion-caption'
 import { getCaption, isFeedProblem } from '@/components/companion/companion-captions'
+import { CompanionIntro } from '@/components/companion/companion-intro'
 import { COMPANIONS } from '@/components/companion/companions'
 import { CountdownDisc } from '@/components/session/countdown-disc'
 import { SessionControls } from '@/components/session/session-controls'
@@ -41,6 +42,7 @@ export function WearableWorkoutView({ session, config, exit, setupAction, onSwit
       <CompanionCanvas session={session} companion={companion} freeArea={freeArea} isInterrupted={isInterrupted} />
       <SessionOverlay>
         <LiveHeading state={state} config={config} onClose={exit.goBack} />
+        {!state.hasStarted && <CompanionIntro />}
         <View
           ref={freeAreaRef}
           style={styles.freeArea}
