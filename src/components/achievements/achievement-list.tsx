@@ -2,6 +2,7 @@ import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native
 
 import { SectionHeader } from '@/components/ui/section-header'
 import { ACHIEVEMENT_GROUPS } from '@/domain/achievements/catalogue'
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { useListContentStyle } from '@/hooks/use-list-content-style'
 import { useToday } from '@/hooks/use-today'
 import { spacing } from '@/theme/tokens'
@@ -46,7 +47,8 @@ function buildSections(progressList: AchievementProgress[], columnCount: number)
 
 export function AchievementList({ progressList, onSelect }: AchievementListProps): ReactNode {
   const today = useToday()
-  const columnCount = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3
+  const maxColumnCount = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3
+  const columnCount = useIsLargeText() ? 1 : maxColumnCount
   return (
     <SectionList
       sections={buildSections(progressList, columnCount)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Button } from '@/components/ui/button'
 import { Mascot } from '@/components/ui/mascot'
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { ThemeContext, THEMES } from '@/theme/theme'
 import { radius, spacing } from '@/theme/tokens'
 
@@ -28,6 +29,7 @@ function describeRecord(duels: LocalDuel[]): string {
 }
 
 export function DuelHero({ duels, onChallenge, onEnterCode }: { duels: LocalDuel[], onChallenge: () => void, onEnterCode: () => void }): ReactNode {
+  const isLargeText = useIsLargeText()
   return (
     <ThemeContext value={THEMES.dark}>
       <LinearGradient colors={['#881337', '#BE123C', '#E11D48']} start={{ x: 0, y: 0.2 }} end={{ x: 1, y: 0.8 }} style={styles.card}>
@@ -37,7 +39,7 @@ export function DuelHero({ duels, onChallenge, onEnterCode }: { duels: LocalDuel
             <AppText role="heading" variant="title">{'60 seconds,\nhead to head'}</AppText>
             <AppText variant="small">{describeRecord(duels)}</AppText>
           </View>
-          <Mascot size={96} />
+          {!isLargeText && <Mascot size={96} />}
         </View>
         <View style={styles.actions}>
           <Button label="Challenge" icon="sword-cross" size="small" style={styles.action} onPress={onChallenge} />

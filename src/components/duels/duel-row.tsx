@@ -7,6 +7,7 @@ import { Pill } from '@/components/ui/pill'
 import { formatDayLabel } from '@/domain/date-labels'
 import { isDuelOpen } from '@/domain/duels/local-duel'
 import { toLocalDate } from '@/domain/local-date'
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { spacing } from '@/theme/tokens'
 
 import { describeDuel, formatTimeLeft, getOpponentName } from './duel-labels'
@@ -15,24 +16,26 @@ import type { LocalDuel } from '@/domain/duels/local-duel'
 import type { ReactNode } from 'react'
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.md },
   names: { flex: 1, gap: 2 },
   figures: { alignItems: 'flex-end' },
+  figuresOnOwnLine: { width: '100%', alignItems: 'flex-start' },
 })
 
 export function DuelRow({ duel, wallTimeMs, onPress }: { duel: LocalDuel, wallTimeMs: number, onPress: () => void }): ReactNode {
+  const isLargeText = useIsLargeText()
   const { label, tint, icon } = describeDuel(duel)
   const time = isDuelOpen(duel) ? formatTimeLeft(duel, wallTimeMs) : formatDayLabel(toLocalDate(Date.parse(duel.createdAt)), toLocalDate(wallTimeMs))
   const score = duel.theirJumps === null ? duel.myJumps?.toString() : `${duel.myJumps}–${duel.theirJumps}`
 
   return (
     <Card aria-label={[getOpponentName(duel), label, score, time].filter(Boolean).join(', ')} style={styles.row} onPress={onPress}>
-      <PlayerAvatar alias={duel.opponentAlias} size={44} />
+      {!isLargeText && <PlayerAvatar alias={duel.opponentAlias} size={44} />}
       <View style={styles.names}>
         <AppText variant="bodyStrong" numberOfLines={1}>{getOpponentName(duel)}</AppText>
         <Pill label={label} tint={tint} icon={icon} />
       </View>
-      <View style={styles.figures}>
+      <View style={isLargeText ? styles.figuresOnOwnLine : styles.figures}>
         {score !== undefined && <AppText variant="bodyStrong" isTabular>{score}</AppText>}
         <AppText variant="caption" color="textSecondary">{time}</AppText>
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Button } from '@/components/ui/button'
 import { Mascot } from '@/components/ui/mascot'
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { palette } from '@/theme/colors'
 import { ThemeContext, THEMES } from '@/theme/theme'
 import { radius, spacing } from '@/theme/tokens'
@@ -19,6 +20,7 @@ const styles = StyleSheet.create({
 })
 
 export function FreeJumpCard({ onStart }: { onStart: () => void }): ReactNode {
+  const isLargeText = useIsLargeText()
   return (
     <ThemeContext value={THEMES.dark}>
       <LinearGradient colors={['#B93C0B', palette.orange[700], palette.orange[500]]} locations={[0, 0.45, 1]} start={{ x: 0, y: 0.3 }} end={{ x: 1, y: 0.7 }} style={styles.card}>
@@ -28,7 +30,7 @@ export function FreeJumpCard({ onStart }: { onStart: () => void }): ReactNode {
           <AppText variant="small">No target. Just jump.</AppText>
           <Button label="Start" aria-label="Start Free Jump" icon="play" size="small" onPress={onStart} style={styles.button} />
         </View>
-        <View style={styles.illustration}><Mascot size={120} /></View>
+        {!isLargeText && <View style={styles.illustration}><Mascot size={120} /></View>}
       </LinearGradient>
     </ThemeContext>
   )

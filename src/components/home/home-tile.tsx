@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Card } from '@/components/ui/card'
 import { IconBadge } from '@/components/ui/icon-badge'
+import { useGridItemStyle } from '@/hooks/use-large-text'
 import { spacing } from '@/theme/tokens'
 
 import type { IconName } from '@/components/ui/icon'
@@ -19,12 +20,12 @@ interface HomeTileProps {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, flexBasis: '40%' },
 })
 
 export function HomeTile({ icon, tint, title, detail, onPress }: HomeTileProps): ReactNode {
+  const gridItemStyle = useGridItemStyle()
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={gridItemStyle}>
       <IconBadge icon={icon} tint={tint} />
       <View>
         <AppText variant="bodyStrong">{title}</AppText>
@@ -34,7 +35,6 @@ export function HomeTile({ icon, tint, title, detail, onPress }: HomeTileProps):
   )
 }
 
-/** Two tiles to a row. */
 export function HomeTileGrid({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.grid}>{children}</View>
 }

@@ -4,6 +4,7 @@ import { PlayerAvatar } from '@/components/account/player-avatar'
 import { AppText } from '@/components/ui/app-text'
 import { Card } from '@/components/ui/card'
 import { formatCount } from '@/domain/format'
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { createThemedStyles } from '@/theme/theme'
 import { spacing } from '@/theme/tokens'
 
@@ -20,11 +21,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
 }))
 
 export function LeaderboardRow({ entry, detail, testID }: { entry: LeaderboardEntry, detail?: string, testID?: string }): ReactNode {
+  const isLargeText = useIsLargeText()
   const styles = useStyles()
   return (
     <Card accessible role="listitem" aria-label={describeEntry(entry)} testID={testID} style={[styles.row, entry.isOwn && styles.ownRow]}>
       <AppText variant="smallStrong" color={entry.isOwn ? 'accentText' : 'textSecondary'} align="center" isTabular style={styles.rank}>{formatCount(entry.rank)}</AppText>
-      <PlayerAvatar alias={entry.alias} size={36} />
+      {!isLargeText && <PlayerAvatar alias={entry.alias} size={36} />}
       <View style={styles.names}>
         <AppText variant="bodyStrong" numberOfLines={1}>{entry.isOwn ? 'You' : entry.alias}</AppText>
         {detail !== undefined && <AppText variant="caption" color="textSecondary">{detail}</AppText>}

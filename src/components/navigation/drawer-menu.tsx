@@ -16,6 +16,9 @@ import type { DrawerItem } from './drawer-items'
 import type { DrawerContentComponentProps } from 'expo-router/drawer'
 import type { ReactNode } from 'react'
 
+/** The longest label fits the drawer's width up to this text scale. */
+const MAX_LABEL_FONT_SCALE = 1.75
+
 const useStyles = createThemedStyles(({ colors }) => ({
   menu: { gap: spacing.sm, paddingHorizontal: spacing.md },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
@@ -32,7 +35,7 @@ function DrawerMenuItem({ item, isCurrent, onPress }: { item: DrawerItem, isCurr
   return (
     <Touchable role="menuitem" aria-selected={isCurrent} onPress={onPress} style={[styles.item, isCurrent && styles.currentItem]}>
       <Icon name={item.icon} color={isCurrent ? colors.accentText : colors.textSecondary} />
-      <AppText variant="bodyStrong" color={isCurrent ? 'accentText' : 'text'}>{item.label}</AppText>
+      <AppText variant="bodyStrong" color={isCurrent ? 'accentText' : 'text'} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>{item.label}</AppText>
     </Touchable>
   )
 }

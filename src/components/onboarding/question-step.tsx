@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { Mascot } from '@/components/ui/mascot'
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { spacing } from '@/theme/tokens'
 
 import type { MascotPose } from '@/components/ui/mascot'
@@ -20,6 +21,7 @@ const styles = StyleSheet.create({
 })
 
 export function QuestionStep({ pose, title, message, children }: PropsWithChildren<QuestionStepProps>): ReactNode {
+  const isLargeText = useIsLargeText()
   return (
     <View style={styles.step}>
       <View style={styles.header}>
@@ -27,7 +29,7 @@ export function QuestionStep({ pose, title, message, children }: PropsWithChildr
           <AppText role="heading" variant="title">{title}</AppText>
           <AppText color="textSecondary">{message}</AppText>
         </View>
-        <Mascot pose={pose} size={96} />
+        {!isLargeText && <Mascot pose={pose} size={96} />}
       </View>
       {children}
     </View>

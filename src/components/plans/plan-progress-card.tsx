@@ -12,6 +12,7 @@ import { formatCount, formatQuantity } from '@/domain/format'
 import { useActivePlan } from '@/hooks/use-active-plan'
 import { useStores } from '@/hooks/use-app-context'
 import { useCountUp } from '@/hooks/use-count-up'
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { usePlanProgress } from '@/hooks/use-plan-progress'
 import { spacing } from '@/theme/tokens'
 
@@ -28,7 +29,8 @@ const EMPTY_DAY_TEXT = 'No jumps yet today'
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, alignItems: 'flex-start' },
+  stackedSummary: { alignItems: 'flex-start', gap: spacing.md },
+  text: { flexShrink: 1, alignItems: 'flex-start' },
   unit: { marginTop: -spacing.xs },
   pill: { marginTop: spacing.sm },
   button: { marginTop: spacing.sm, paddingHorizontal: spacing.lg },
@@ -78,11 +80,12 @@ function NoPlanSummary({ jumpCount }: { jumpCount: number }): ReactNode {
 
 /** Today's jumps against the active plan, the run of met days and the week. `onPress` applies while a plan is active. */
 export function PlanProgressCard({ onPress }: { onPress?: () => void }): ReactNode {
+  const isLargeText = useIsLargeText()
   const plan = useActivePlan()
   const { today, week, runDayCount } = usePlanProgress()
   return (
     <Card onPress={plan && onPress} style={styles.card}>
-      <View style={styles.summary}>
+      <View style={isLargeText ? styles.stackedSummary : styles.summary}>
         <TodayRing jumpCount={today.jumpCount} dailyTarget={plan?.dailyTarget} />
         {plan ? <PlanSummary plan={plan} today={today} runDayCount={runDayCount} /> : <NoPlanSummary jumpCount={today.jumpCount} />}
       </View>

@@ -49,9 +49,9 @@ export function PaywallLayout({ frontGameId, titlePrefix, subtitle, actions, chi
         <View style={[styles.body, isShortScreen && styles.shortBody]}>
           <CoverFan frontGameId={frontGameId} />
           <View>
-            <AppText role="heading" variant="display" align="center" maxFontSizeMultiplier={1.4}>
+            <AppText role="heading" variant="display" align="center">
               {`${titlePrefix} `}
-              <AppText variant="display" color="accentText" maxFontSizeMultiplier={1.4}>Pro</AppText>
+              <AppText variant="display" color="accentText">Pro</AppText>
             </AppText>
             <AppText color="textSecondary" align="center">{subtitle}</AppText>
           </View>

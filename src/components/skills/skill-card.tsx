@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { formatCount } from '@/domain/format'
+import { useGridItemStyle } from '@/hooks/use-large-text'
 import { useWorkoutHistory } from '@/hooks/use-workout-history'
 import { createThemedStyles, useTheme } from '@/theme/theme'
 import { radius, spacing } from '@/theme/tokens'
@@ -16,20 +17,21 @@ import type { Skill } from '@/domain/skill-catalogue'
 import type { ReactNode } from 'react'
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexGrow: 1, flexBasis: '40%', gap: 0, padding: 0, overflow: 'hidden' },
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
   poster: { width: '100%', aspectRatio: 1, backgroundColor: colors.surface2 },
   badge: { position: 'absolute', top: spacing.sm, right: spacing.sm, padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.accent },
   text: { padding: spacing.md },
 }))
 
 export function SkillCard({ skill }: { skill: Skill }): ReactNode {
+  const gridItemStyle = useGridItemStyle()
   const styles = useStyles()
   const { colors } = useTheme()
   const router = useRouter()
   const { workoutCount, bestStreak } = useWorkoutHistory().getStatistics('all', `skill:${skill.id}`)
 
   return (
-    <Card onPress={() => router.push({ pathname: '/skill/[skillId]', params: { skillId: skill.id } })} style={styles.card}>
+    <Card onPress={() => router.push({ pathname: '/skill/[skillId]', params: { skillId: skill.id } })} style={[gridItemStyle, styles.card]}>
       <Image source={SKILL_MEDIA[skill.videoKey].poster} alt="" style={styles.poster} />
       {workoutCount > 0 && <View style={styles.badge}><Icon name="check-bold" size={14} color={colors.onAccent} /></View>}
       <View style={styles.text}>

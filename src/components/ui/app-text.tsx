@@ -18,6 +18,8 @@ export interface AppTextProps extends TextProps {
 }
 
 const MAX_FONT_SCALE = 2
+/** Large text grows less than body text, as in both platforms' own type scales, and stays the larger of the two. */
+const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = { heading: 1.7, title: 1.5, display: 1.25 }
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
@@ -27,7 +29,7 @@ export function AppText({ variant = 'body', color = 'text', align, isTabular, st
   const { colors } = useTheme()
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, isTabular && styles.tabular, style]}
       {...textProps}
     />

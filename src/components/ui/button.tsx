@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { useTheme } from '@/theme/theme'
 import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens'
 
@@ -36,6 +37,7 @@ function getButtonColors({ colors, scheme }: Theme, variant: ButtonVariant): { b
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -44,20 +46,22 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.pill,
   },
+  narrowPadding: { paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 })
 
 export function Button({ label, variant = 'primary', size = 'medium', icon, isLoading, disabled, style, ...touchableProps }: ButtonProps): ReactNode {
+  const isLargeText = useIsLargeText()
   const { background, foreground } = getButtonColors(useTheme(), variant)
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      style={[styles.button, { minHeight: BUTTON_HEIGHTS[size], backgroundColor: background }, style]}
+      style={[styles.button, isLargeText && styles.narrowPadding, { minHeight: BUTTON_HEIGHTS[size], backgroundColor: background }, style]}
       {...touchableProps}
     >
-      {isLoading ? <ActivityIndicator color={foreground} /> : icon && <Icon name={icon} size={20} color={foreground} />}
+      {isLoading ? <ActivityIndicator color={foreground} /> : icon && !isLargeText && <Icon name={icon} size={20} color={foreground} />}
       <AppText variant={size === 'small' ? 'smallStrong' : 'bodyStrong'} align="center" style={[styles.label, { color: foreground }]}>
         {label}
       </AppText>

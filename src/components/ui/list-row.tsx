@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { useTheme } from '@/theme/theme'
 import { spacing } from '@/theme/tokens'
 
@@ -31,10 +32,11 @@ const styles = StyleSheet.create({
 })
 
 export function ListRow({ title, titleColor, subtitle, icon, tint, trailing, onPress, ...touchableProps }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText()
   const { colors } = useTheme()
   const content = (
     <>
-      {icon && <IconBadge icon={icon} tint={tint} />}
+      {icon && !isLargeText && <IconBadge icon={icon} tint={tint} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={titleColor}>{title}</AppText>
         {subtitle !== undefined && <AppText variant="small" color="textSecondary">{subtitle}</AppText>}

@@ -7,7 +7,7 @@ import { AppText } from './app-text'
 import type { ReactNode } from 'react'
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md, marginTop: spacing.sm, paddingHorizontal: spacing.xs },
+  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md, marginTop: spacing.sm, paddingHorizontal: spacing.xs },
   title: { flexShrink: 1 },
 })
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { createThemedStyles } from '@/theme/theme'
 import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens'
 
@@ -20,8 +21,9 @@ const TRACK_PADDING = 3
 
 const useStyles = createThemedStyles(({ colors, scheme }) => ({
   track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: radius.pill, backgroundColor: scheme === 'dark' ? colors.surface2 : colors.surface3 },
+  stackedTrack: { flexDirection: 'column', borderRadius: spacing.xxl },
+  equalWidth: { flex: 1 },
   segment: {
-    flex: 1,
     minHeight: MIN_TARGET_SIZE - 2 * TRACK_PADDING,
     alignItems: 'center',
     justifyContent: 'center',
@@ -33,8 +35,9 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
 
 export function SegmentedControl<Value extends string | number>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles()
+  const isLargeText = useIsLargeText()
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.stackedTrack]}>
       {options.map(option => (
         <Touchable
           key={option.value}
@@ -42,7 +45,7 @@ export function SegmentedControl<Value extends string | number>({ label, options
           aria-checked={option.value === value}
           hitSlop={TRACK_PADDING}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.selected]}
+          style={[styles.segment, !isLargeText && styles.equalWidth, option.value === value && styles.selected]}
         >
           <AppText variant="smallStrong" align="center" color={option.value === value ? 'text' : 'textSecondary'}>{option.label}</AppText>
         </Touchable>

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { TextInput, View } from 'react-native'
 
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { createThemedStyles, useTheme } from '@/theme/theme'
 import { radius, spacing, typography } from '@/theme/tokens'
 
@@ -25,7 +26,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus
 
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center', gap: spacing.sm },
   box: {
     flex: 1,
     flexDirection: 'row',
@@ -37,6 +38,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface2,
   },
+  // Moves `trailing` to a line of its own.
+  fullWidth: { minWidth: '100%' },
   focused: { borderColor: colors.text },
   invalid: { borderColor: colors.danger },
   input: {
@@ -53,6 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 }))
 
 export function TextField({ label, error, hint, suffix, trailing, onBlur, style, ...inputProps }: TextFieldProps): ReactNode {
+  const isLargeText = useIsLargeText()
   const styles = useStyles()
   const { colors, scheme } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
@@ -66,7 +70,7 @@ export function TextField({ label, error, hint, suffix, trailing, onBlur, style,
     <View style={styles.field}>
       <AppText variant="smallStrong" aria-hidden>{label}</AppText>
       <View style={styles.row}>
-        <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
+        <View style={[styles.box, isLargeText && styles.fullWidth, isFocused && styles.focused, error !== undefined && styles.invalid]}>
           <TextInput
             aria-label={label}
             keyboardAppearance={scheme}

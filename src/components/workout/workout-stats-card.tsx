@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Card } from '@/components/ui/card'
 import { formatCount, formatDuration } from '@/domain/format'
+import { useGridItemStyle } from '@/hooks/use-large-text'
 import { createThemedStyles } from '@/theme/theme'
 import { radius, spacing } from '@/theme/tokens'
 
@@ -14,12 +15,13 @@ const MIN_WHOLE_CALORIES = 10
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.md },
-  tile: { flexGrow: 1, flexBasis: '40%', padding: spacing.md, paddingRight: spacing.xs, borderRadius: radius.md, backgroundColor: colors.surface2 },
+  tile: { padding: spacing.md, paddingRight: spacing.xs, borderRadius: radius.md, backgroundColor: colors.surface2 },
 }))
 
 export function StatTile({ value, label }: { value: string, label: string }): ReactNode {
+  const gridItemStyle = useGridItemStyle()
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={useStyles().tile}>
+    <View accessible aria-label={`${label}: ${value}`} style={[gridItemStyle, useStyles().tile]}>
       <AppText variant="heading">{value}</AppText>
       <AppText variant="caption" color="textSecondary">{label}</AppText>
     </View>

@@ -10,6 +10,7 @@ import { formatCount } from '@/domain/format'
 import { GAMES, SOLO_GAME_IDS } from '@/domain/game-catalogue'
 import { useBestScore } from '@/hooks/use-best-score'
 import { useIsPro } from '@/hooks/use-entitlement'
+import { useGridItemStyle } from '@/hooks/use-large-text'
 import { palette } from '@/theme/colors'
 import { radius, spacing } from '@/theme/tokens'
 
@@ -18,7 +19,7 @@ import type { ReactNode } from 'react'
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  card: { flexGrow: 1, flexBasis: '40%', gap: 0, padding: 0, overflow: 'hidden' },
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
   caption: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: 10 },
   lock: {
     position: 'absolute',
@@ -36,6 +37,7 @@ const styles = StyleSheet.create({
 })
 
 function GameCard({ gameId }: { gameId: SoloGameId }): ReactNode {
+  const gridItemStyle = useGridItemStyle()
   const router = useRouter()
   const game = GAMES[gameId]
   const isLocked = !canPlayGame(game, useIsPro())
@@ -45,7 +47,7 @@ function GameCard({ gameId }: { gameId: SoloGameId }): ReactNode {
   return (
     <Card
       aria-label={`${game.name}, ${detail}${isLocked ? ', locked, needs Pro' : ''}`}
-      style={styles.card}
+      style={[gridItemStyle, styles.card]}
       onPress={() => router.navigate({ pathname: isLocked ? '/paywall' : '/games/[gameId]', params: { gameId } })}
     >
       <GameCover gameId={gameId} />

@@ -78,7 +78,7 @@ export function VersusResult({ round: { session, loop, isEndScreenVisible }, out
 
   const footer = (
     <View style={styles.footer}>
-      <AppText aria-live="polite" variant="smallStrong" align="center" maxFontSizeMultiplier={1.4}>{getFooterText(versusWorkouts)}</AppText>
+      <AppText aria-live="polite" variant="smallStrong" align="center">{getFooterText(versusWorkouts)}</AppText>
       <View style={styles.buttons}>
         {isAsking
           ? <OwnerButtons {...versusWorkouts} />
@@ -96,7 +96,7 @@ export function VersusResult({ round: { session, loop, isEndScreenVisible }, out
     <>
       {isEndScreenVisible && (
         <EndScreen actions={footer} hasConfetti={outcome.isVictory}>
-          <AppText role="heading" variant="display" align="center" maxFontSizeMultiplier={1.4}>{outcome.title}</AppText>
+          <AppText role="heading" variant="display" align="center">{outcome.title}</AppText>
           {/* Above the scores, which a landscape screen has already shown and has no room to keep in view. */}
           {savedWorkout && <NewAchievements workout={savedWorkout} />}
           <View style={styles.sides}>
