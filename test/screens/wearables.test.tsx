@@ -148,6 +148,18 @@ describe('linked watch workout', () => {
     expect(stores.workouts.listRecordIds()).toHaveLength(0)
   })
 
+  it('asks before ending while the watch is out of range', async () => {
+    const { services, performJumps, advanceClock } = await renderWorkout('watch')
+    await performJumps(20)
+    await act(async () => services.watchConnection.setStatus('disconnected'))
+    await advanceClock(500)
+    await advanceClock(3000)
+    await pressButton('End')
+    expect(screen).toHavePathname('/workout/live')
+    await pressButton('End anyway')
+    expect(screen).toHavePathname('/workout/summary')
+  })
+
   it('stops on the watch when the user leaves before the first jump', async () => {
     const { services } = await renderWorkout('watch')
     expect(services.watchConnection.getRunningWorkoutId()).toBeDefined()

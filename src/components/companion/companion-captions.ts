@@ -26,7 +26,7 @@ const PROBLEM_CAPTIONS: Record<FeedProblem, PromptContent> = {
 }
 
 const CONNECTING: PromptContent = { icon: 'bluetooth-connect', title: 'One moment', message: 'Connecting.' }
-const GET_READY: PromptContent = { icon: 'timer-sand', title: 'Get ready', message: 'Your companion is ready too.' }
+const GET_READY: PromptContent = { icon: 'timer-sand', title: 'Get ready', message: 'Here we go.' }
 const RECONNECTED: PromptContent = { icon: 'earbuds-outline', title: 'Earbuds are back', message: 'Resume when you’re ready.', tone: 'success' }
 const DONE: PromptContent = { icon: 'flag-checkered', title: 'Done!', message: 'Lovely work.', tone: 'success' }
 
@@ -34,12 +34,16 @@ export function isFeedProblem(feedStatus: WearableFeedStatus): feedStatus is Fee
   return feedStatus in PROBLEM_CAPTIONS
 }
 
-function getCompanionCaption({ name, species }: Companion, jumpCount: number): CaptionContent {
+export function getCompanionLabel({ name, species }: Companion, jumpCount: number): string {
+  return isRevealed(jumpCount) ? `${name} the ${species}` : 'Mystery companion'
+}
+
+function getCompanionCaption(companion: Companion, jumpCount: number): CaptionContent {
   const remainingText = formatQuantity(REVEAL_JUMP_COUNT - jumpCount % REVEAL_JUMP_COUNT, 'jump')
   const nextMilestone = jumpCount - jumpCount % REVEAL_JUMP_COUNT + REVEAL_JUMP_COUNT
   const progress = jumpCount % REVEAL_JUMP_COUNT / REVEAL_JUMP_COUNT
   return isRevealed(jumpCount)
-    ? { icon: 'paw', title: `It’s ${name} the ${species}!`, message: `${remainingText} to ${formatCount(nextMilestone)}`, progress }
+    ? { icon: 'paw', title: `It’s ${getCompanionLabel(companion, jumpCount)}!`, message: `${remainingText} to ${formatCount(nextMilestone)}`, progress }
     : { icon: 'help', title: 'Who’s jumping with you?', message: `${remainingText} to find out`, progress }
 }
 

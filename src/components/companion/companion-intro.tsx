@@ -5,6 +5,7 @@ import { REVEAL_JUMP_COUNT } from '@/domain/companion/reveal'
 import { palette } from '@/theme/colors'
 import { spacing } from '@/theme/tokens'
 
+import type { SessionSnapshot } from '@/domain/session/session-snapshot'
 import type { ReactNode } from 'react'
 
 /** On a shorter screen the silhouette needs the room. */
@@ -15,10 +16,11 @@ const styles = StyleSheet.create({
   detail: { color: palette.neutral[200] },
 })
 
-/** Takes the place of the figures until the workout starts. */
-export function CompanionIntro(): ReactNode {
+/** Takes the place of the figures until the countdown or the first jump. */
+export function CompanionIntro({ state }: { state: SessionSnapshot }): ReactNode {
   const textProps = { align: 'center', maxFontSizeMultiplier: 1.3 } as const
-  return useWindowDimensions().height >= MIN_WINDOW_HEIGHT && (
+  const isWaiting = !state.hasStarted && state.countdownSec === null
+  return useWindowDimensions().height >= MIN_WINDOW_HEIGHT && isWaiting && (
     <View style={styles.intro}>
       <AppText variant="display" {...textProps}>Someone has come to jump with you</AppText>
       <AppText style={styles.detail} {...textProps}>{`Reach ${REVEAL_JUMP_COUNT} jumps to see who.`}</AppText>

@@ -40,7 +40,7 @@ export function drawStageGround(painter: Painter, { farHills, ground, light, dis
 export function drawPlants(painter: Painter, plantPath: string, { color, growth, ambientMs }: { color: string, growth: number, ambientMs: number }): void {
   PLANTS.forEach(([x, scale], index) => {
     const rotation = 1.5 * oscillate(ambientMs, 3800, computeNoise(index))
-    painter.drawGroup({ x, y: HORIZON_Y + 4, rotation, scale: scale * growth, scaleX: Math.sign(x) }, () => painter.drawPath(plantPath, color))
+    painter.drawGroup({ x, y: HORIZON_Y + 9, rotation, scale: scale * growth, scaleX: Math.sign(x) }, () => painter.drawPath(plantPath, color))
   })
 }
 

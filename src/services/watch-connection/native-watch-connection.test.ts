@@ -24,6 +24,7 @@ beforeEach(() => jest.resetAllMocks())
 describe('native watch connection', () => {
   it('is connected while the watch is reachable', async () => {
     const connection = createNativeWatchConnection()
+    connection.subscribe(() => {})
     await flushPromises()
     expect(connection.getStatus()).toBe('connected')
     emitEvent('reachability', false)

@@ -25,7 +25,6 @@ export function createNativeWatchConnection(): WatchConnection {
   const setReachable = (isReachable: boolean): void => status.setState(isReachable ? 'connected' : 'disconnected')
 
   watchEvents.addListener('reachability', setReachable)
-  void getReachability().then(setReachable)
 
   watchEvents.addListener('file-received', files => files.forEach((file) => {
     consumeHandoffFile(file)
@@ -35,7 +34,11 @@ export function createNativeWatchConnection(): WatchConnection {
 
   return {
     getStatus: status.getState,
-    subscribe: status.subscribe,
+    subscribe(listener) {
+      // The library reports changes only, and at launch its session may not be active yet.
+      void getReachability().then(setReachable)
+      return status.subscribe(listener)
+    },
     async sendRequest(request) {
       const reply = await new Promise<WatchPayload>((resolve, reject) => sendMessage({ [MESSAGE_KEYS.request]: JSON.stringify(request) }, resolve, reject))
       return linkReplySchema.parse(JSON.parse(String(reply[MESSAGE_KEYS.reply])))
