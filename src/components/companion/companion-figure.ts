@@ -25,6 +25,8 @@ const COLOR_LEVELS = { start: 6, end: -50 }
 const WAVE_PATH = 'M-120 0Q-110-4-100 0T-80 0T-60 0T-40 0T-20 0T0 0T20 0T40 0T60 0T80 0T100 0T120 0'
 const WAVELENGTH = 40
 const SILHOUETTE_GRADIENT = createVerticalGradient(-130, 0, ['#0B0826', '#251A63'])
+/** Just in front of the feet, where no tail hides it. */
+const IDLE_ROPE_PHASE = 0.99
 const ROPE_TRAIL_OPACITIES = [0.3, 0.16, 0.07]
 const ROPE_TRAIL_STEP = 0.022
 
@@ -51,7 +53,7 @@ function getPosture({ activity, motion, ambientMs }: CompanionFrame): Posture {
   // The landing squash relaxes as the rope falls.
   const stretch = motion.ropeOffset > 0 ? -0.3 * (1 - motion.ropeOffset) : 0
   const expression = activity === 'interrupted' ? 'worried' : 'smile'
-  return { height: 0, stretch, expression, ropePhase: motion.ropeOffset, gazeX: 0.5 * Math.max(0, oscillate(ambientMs, 7000)) }
+  return { height: 0, stretch, expression, ropePhase: motion.ropeOffset || IDLE_ROPE_PHASE, gazeX: 0.5 * Math.max(0, oscillate(ambientMs, 7000)) }
 }
 
 function drawSilhouette(painter: Painter, { motion, ambientMs }: CompanionFrame, faceY: number): void {

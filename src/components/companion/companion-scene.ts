@@ -7,7 +7,7 @@ import { isRevealed, REVEAL_JUMP_COUNT } from '@/domain/companion/reveal'
 import { interpolate } from '@/games/math'
 
 import { drawCompanionFigure } from './companion-figure'
-import { drawFireflies, drawPlants, drawStageDisc, drawStageGround, drawStageSky } from './companion-scenery'
+import { drawFireflies, drawPlants, drawPodium, drawStageDisc, drawStageGround, drawStageSky } from './companion-scenery'
 import { MYSTERY_PALETTE } from './companions'
 
 import type { Companion, StagePalette } from './companions'
@@ -33,6 +33,8 @@ const MAX_STAGE_SCALE = 2
 /** The companion's own colours tint the stage this much before it is revealed. */
 const MAX_MYSTERY_TINT = 0.2
 const REVEAL_FADE_MS = 500
+/** Dims the stars behind the figures. */
+const STAR_SCRIM_COLORS = ['#00000099', '#00000099', '#00000000']
 const CONFETTI_COLORS = ['#F97316', '#FBBF24', '#34D399', '#38BDF8', '#F472B6', '#FFFFFF']
 
 function computeTint({ motion }: CompanionFrame): number {
@@ -74,12 +76,14 @@ export function drawCompanionScene(painter: Painter, frame: CompanionFrame): voi
   drawSky(painter, viewport, ['#000000', '#000000'])
   painter.drawGroup(stage, () => crossFade((palette, opacity) => drawStageSky(painter, palette, opacity)))
   drawStars(painter, frame, PORTRAIT_WORLD.height * 0.6)
+  painter.drawGradientRect({ x: viewport.left, y: viewport.top, width: viewport.width, height: 0.45 * viewport.height }, STAR_SCRIM_COLORS)
   painter.drawGroup(stage, () => {
     crossFade((palette, opacity) => drawStageDisc(painter, palette, { opacity, pulse }))
     crossFade((palette, opacity) => drawStageGround(painter, palette, opacity))
     // Rounded, because each colour is cached.
     const plantColor = mixColors(MYSTERY_PALETTE.ground, companion.palette.ground, Math.round(tint * 10) / 10)
     drawPlants(painter, companion.plantPath, { color: plantColor, growth: easeOut(motion.revealFraction), ambientMs })
+    crossFade((palette, opacity) => drawPodium(painter, palette, opacity))
     drawFireflies(painter, isRevealed(motion.jumpCount) ? companion.palette.light : MYSTERY_PALETTE.light, ambientMs)
     drawLandingRipple(painter, frame)
     drawCelebration(painter, frame)

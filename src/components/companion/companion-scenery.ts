@@ -28,9 +28,12 @@ export function drawStageDisc(painter: Painter, { disc, light }: StagePalette, {
   painter.drawCircle(0, DISC.y, DISC.radius, { color: createVerticalGradient(DISC.y - DISC.radius, HORIZON_Y, disc), opacity })
 }
 
-export function drawStageGround(painter: Painter, { farHills, ground, light, disc }: StagePalette, opacity: number): void {
+export function drawStageGround(painter: Painter, { farHills, ground }: StagePalette, opacity: number): void {
   painter.drawPath(FAR_HILLS_PATH, { color: farHills, opacity })
   painter.drawPath(GROUND_PATH, { color: createVerticalGradient(HORIZON_Y, 90, [ground, ground, '#000000'], [0, 0.3, 1]), opacity })
+}
+
+export function drawPodium(painter: Painter, { farHills, light, disc }: StagePalette, opacity: number): void {
   painter.drawOval({ x: 0, y: 5, radiusX: 66, radiusY: 13 }, { color: farHills, opacity })
   painter.drawOval({ x: 0, y: 0, radiusX: 66, radiusY: 13 }, { color: createVerticalGradient(-13, 13, [disc[1], farHills], [0, 1]), opacity })
   painter.drawOval({ x: 0, y: 0, radiusX: 66, radiusY: 13 }, { color: light, opacity: 0.9 * opacity, strokeWidth: 1.2 })

@@ -1,3 +1,5 @@
+import fc from 'fast-check'
+
 import { createStandInWatch } from '@dev/stand-ins/wearables/stand-in-watch'
 import { flushPromises } from '@test/app-context'
 import { createSessionDriver } from '@test/session-driver'
@@ -166,5 +168,35 @@ describe('linked workout out of range', () => {
     expect(session.getState().status).toBe('finished')
     expect(buildWorkout()).toMatchObject({ jumps: 30, durationSec: 15 })
     expect(Date.parse(buildWorkout().startedAt)).toBe(Date.UTC(2027, 0, 11, 9))
+  })
+})
+
+describe('linked workout properties', () => {
+  const ACTIONS = [
+    ({ session }) => session.pause('user'),
+    ({ session }) => session.resume(),
+    ({ watch }) => watch.pressButton('pause'),
+    ({ watch }) => watch.pressButton('resume'),
+    ({ watch }) => watch.setStatus('disconnected'),
+    ({ watch }) => watch.setStatus('connected'),
+  ]
+
+  it('ends with the watch’s own jumps and pauses, whatever either device or the connection did', async () => {
+    const stepsArbitrary = fc.array(fc.tuple(fc.constantFrom(...ACTIONS), fc.integer({ min: 0, max: 4000 })), { maxLength: 12 })
+    await fc.assert(fc.asyncProperty(fc.constantFrom(FREE, INTERVAL), stepsArbitrary, async (config, steps) => {
+      const rig = startRig(config)
+      const onHandoff = jest.fn()
+      rig.watch.subscribeToHandoffs(onHandoff)
+      rig.watch.jump(Infinity)
+      for (const [performAction, durationMs] of steps) {
+        performAction(rig)
+        await rig.advanceClock(durationMs)
+      }
+      rig.watch.pressButton('end')
+      rig.watch.setStatus('connected')
+      await rig.advanceClock(1000)
+      const { elapsedMs, jumpTimesMs, pauses } = JSON.parse(onHandoff.mock.lastCall[0].json)
+      expect(rig.session.getRecording()).toMatchObject({ elapsedMs, jumpTimesMs, pauses })
+    }), { seed: 1, numRuns: 60 })
   })
 })
