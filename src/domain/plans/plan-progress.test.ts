@@ -40,6 +40,12 @@ describe('computePlanDay', () => {
     expect([monday.status, tuesday.status]).toEqual(['met', 'pending'])
   })
 
+  it('applies a plan that was created before the date moved back a day', () => {
+    const state = addPlan(EMPTY_PLAN_STATE, createPlanFixture('a'), TUESDAY)
+
+    expect(computePlanDay(createInput(MONDAY, { [MONDAY]: 100 }, state), MONDAY).status).toBe('met')
+  })
+
   it('applies an edit made after the date moved back a day', () => {
     const tuesdayState = updatePlan(WEEKDAY_PLAN_STATE, 'a', createPlanFields({ dailyTarget: 200 }), TUESDAY)
     const state = updatePlan(tuesdayState, 'a', createPlanFields({ dailyTarget: 50 }), MONDAY)

@@ -24,7 +24,8 @@ export interface PlanProgressInput {
 }
 
 export function computePlanDay({ goalPeriods, history, today }: PlanProgressInput, date: LocalDate): PlanDay {
-  const goal = goalPeriods.findLast(period => period.startDate <= date)?.goal
+  // The latest goal is in force from today, also when travel or a clock correction has moved today before its startDate.
+  const goal = goalPeriods.findLast(period => date >= today || period.startDate <= date)?.goal
   const day = { date, weekday: new Date(date).getUTCDay(), jumpCount: history.getStatistics(date).jumpCount }
   if (!goal)
     return { ...day, status: 'noPlan' }
