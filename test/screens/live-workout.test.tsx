@@ -189,3 +189,12 @@ describe('modes', () => {
     expect(screen.getByText('End the duel early?')).toBeOnTheScreen()
   })
 })
+
+it('carries on when Mute cannot be stored', async () => {
+  const { services } = await renderLiveWorkout()
+  jest.spyOn(services.storage, 'set').mockImplementationOnce(() => {
+    throw new Error('storage is full')
+  })
+  await pressButton('Mute')
+  expect(screen.getByText('Couldn’t save. Free up some storage and try again.')).toBeOnTheScreen()
+})
