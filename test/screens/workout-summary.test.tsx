@@ -85,6 +85,13 @@ describe('crash recovery', () => {
     expect(screen.getByText('We kept your workout')).toBeOnTheScreen()
   })
 
+  it('offers a second draft after the first', async () => {
+    const { stores } = await renderSummary(stores => stores.drafts.put({ ...stores.drafts.getState().get(DRAFT_ID), id: DRAFT_ID.replace('aa', 'bb') }))
+    await pressButton('Save')
+    await pressButton('Save')
+    expect(stores.workouts.listRecordIds()).toHaveLength(2)
+  })
+
   it('drops a draft without jumps', async () => {
     const { stores } = await renderApp({ prepare: ({ stores }) => storeDraft(stores, []) })
     expect(stores.drafts.getState().size).toBe(0)
