@@ -88,6 +88,10 @@ export default antfu(
     files: ['src/app/**'],
     rules: { 'complexity': ['error', 15], 'react-refresh/only-export-components': 'off' },
   },
+  {
+    files: ['src/**'],
+    rules: { 'no-restricted-properties': ['error', { object: 'router', property: 'push', message: 'Use router.navigate, which opens one screen for a double tap.' }] },
+  },
   { files: TEST_FILES, rules: { 'max-lines-per-function': 'off' } },
   { files: ['**/*.js'], rules: { 'ts/no-require-imports': 'off' } },
   { files: ['**/*.json'], rules: { 'max-lines': 'off' } },

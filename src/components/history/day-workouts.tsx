@@ -33,7 +33,7 @@ function WorkoutRow({ workout }: { workout: Workout }): ReactNode {
       title={title}
       subtitle={`${startTime} · ${formatDuration(workout.durationSec)} · ${formatCount(workout.avgPace)}\u00A0/\u2060min`}
       trailing={<AppText variant="heading" isTabular>{formatCount(workout.jumps)}</AppText>}
-      onPress={() => router.push(`/history/${workout.id}`)}
+      onPress={() => router.navigate(`/history/${workout.id}`)}
     />
   )
 }

@@ -32,7 +32,7 @@ function MonthTile({ heatmapMonth: { month, firstWeekdayIndex, days }, today }: 
   return (
     <Touchable
       aria-label={`${formatMonthLabel(month)}: ${formatQuantity(activeDayCount, 'active day')}, ${formatQuantity(jumpCount, 'jump')}`}
-      onPress={() => router.push(`/calendar/${month}`)}
+      onPress={() => router.navigate(`/calendar/${month}`)}
       style={styles.month}
     >
       <AppText variant="captionStrong" color={month === toLocalMonth(today) ? 'accentText' : 'textSecondary'}>{format(parseISO(month), 'MMM')}</AppText>

@@ -23,7 +23,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
         title={plan.name}
         subtitle={`${formatQuantity(plan.dailyTarget, 'jump')} · ${formatWeekdays(plan.weekdays)}`}
         accessibilityHint="Edits this plan"
-        onPress={() => router.push({ pathname: '/plan/[planId]', params: { planId: plan.id } })}
+        onPress={() => router.navigate({ pathname: '/plan/[planId]', params: { planId: plan.id } })}
       />
       <SwitchRow
         title={plan.active ? 'Active' : 'Not active'}

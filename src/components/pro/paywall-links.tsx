@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 function LegalLink({ label, href }: { label: string, href: '/terms' | '/privacy' }): ReactNode {
   const router = useRouter()
   return (
-    <Touchable role="link" onPress={() => router.push(href)} style={styles.link}>
+    <Touchable role="link" onPress={() => router.navigate(href)} style={styles.link}>
       <AppText variant="small" color="textSecondary">{label}</AppText>
     </Touchable>
   )

@@ -47,7 +47,7 @@ export function ProStatusCard(): ReactNode {
       <View style={styles.actions}>
         {entitlementState.isPro
           ? <ManageSubscriptionButton variant="secondary" size="small" style={styles.action} />
-          : <Button label="Get Pro" variant="accent" size="small" style={styles.action} onPress={() => router.push('/paywall')} />}
+          : <Button label="Get Pro" variant="accent" size="small" style={styles.action} onPress={() => router.navigate('/paywall')} />}
         <Button label="Restore" variant="secondary" size="small" style={styles.action} isLoading={status === 'restoring'} onPress={restore} />
       </View>
     </Card>

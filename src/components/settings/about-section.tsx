@@ -13,9 +13,9 @@ export function AboutSection(): ReactNode {
     <>
       <SectionHeader title="About" />
       <ListCard>
-        <ListRow icon="shield-check-outline" tint="neutral" title="Privacy" onPress={() => router.push('/privacy')} />
-        <ListRow icon="file-document-outline" tint="neutral" title="Terms" onPress={() => router.push('/terms')} />
-        <ListRow icon="scale-balance" tint="neutral" title="Licences" onPress={() => router.push('/licences')} />
+        <ListRow icon="shield-check-outline" tint="neutral" title="Privacy" onPress={() => router.navigate('/privacy')} />
+        <ListRow icon="file-document-outline" tint="neutral" title="Terms" onPress={() => router.navigate('/terms')} />
+        <ListRow icon="scale-balance" tint="neutral" title="Licences" onPress={() => router.navigate('/licences')} />
       </ListCard>
       <AppText variant="caption" color="textSecondary" align="center">{`Skipline ${Constants.expoConfig?.version ?? ''}`}</AppText>
     </>

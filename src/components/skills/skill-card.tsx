@@ -31,7 +31,7 @@ export function SkillCard({ skill }: { skill: Skill }): ReactNode {
   const { workoutCount, bestStreak } = useWorkoutHistory().getStatistics('all', `skill:${skill.id}`)
 
   return (
-    <Card onPress={() => router.push({ pathname: '/skill/[skillId]', params: { skillId: skill.id } })} style={[gridItemStyle, styles.card]}>
+    <Card onPress={() => router.navigate({ pathname: '/skill/[skillId]', params: { skillId: skill.id } })} style={[gridItemStyle, styles.card]}>
       <Image source={SKILL_MEDIA[skill.videoKey].poster} alt="" style={styles.poster} />
       {workoutCount > 0 && <View style={styles.badge}><Icon name="check-bold" size={14} color={colors.onAccent} /></View>}
       <View style={styles.text}>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 
 import { useIsForeground } from '@/hooks/use-is-foreground'
 
@@ -13,9 +13,14 @@ export interface SourceChoice {
   dismissDenial: () => void
 }
 
+async function obtainPermission(permission: SourceAccess['permission']): Promise<boolean> {
+  return permission === null || await permission.getStatus() === 'granted' || await permission.request() === 'granted'
+}
+
 export function useSourceChoice(onChosen: (source: JumpSource) => void): SourceChoice {
   const [denied, setDenied] = useState<SourceAccess['permission']>(null)
   const isForeground = useIsForeground()
+  const isChoosingRef = useRef(false)
 
   useEffect(() => {
     if (isForeground)
@@ -26,7 +31,14 @@ export function useSourceChoice(onChosen: (source: JumpSource) => void): SourceC
     deniedPermission: denied?.name ?? null,
     dismissDenial: () => setDenied(null),
     async chooseSource({ source, permission }) {
-      if (permission === null || await permission.getStatus() === 'granted' || await permission.request() === 'granted')
+      // A second tap before the system's prompt appears would start a second workout.
+      if (isChoosingRef.current)
+        return
+      isChoosingRef.current = true
+      const isGranted = await obtainPermission(permission).finally(() => {
+        isChoosingRef.current = false
+      })
+      if (isGranted)
         onChosen(source)
       else
         setDenied(permission)

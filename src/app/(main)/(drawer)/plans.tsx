@@ -12,7 +12,7 @@ import type { ReactNode } from 'react'
 export default function PlansScreen(): ReactNode {
   const router = useRouter()
   const plans = useStore(useStores().plans, state => state.plans)
-  const openNewPlan = (): void => router.push('/plan/new')
+  const openNewPlan = (): void => router.navigate('/plan/new')
 
   if (plans.length === 0) {
     return (
