@@ -7,7 +7,6 @@ import type { AppContext } from './app-context'
 import type { ApiClient } from '@/api/api-client'
 import type { RequestError } from '@/api/request-error'
 import type { OutboxItem } from '@/stores/outbox-store'
-import type { WorkoutChangeListener } from '@/stores/workouts/workout-store'
 
 interface AccountWorkerOptions {
   accountId: string
@@ -28,17 +27,5 @@ export function startAccountWorker(context: AppContext, { accountId, kind, send,
         throw error
       handleRefusal(error, item)
     }),
-  })
-}
-
-/** The workout is already stored when `listener` runs, so its failure must not be reported as a failed save. */
-export function subscribeToSavedChanges({ stores }: AppContext, listener: WorkoutChangeListener): () => void {
-  return stores.workouts.subscribeToChanges((changes, origin) => {
-    try {
-      listener(changes, origin)
-    }
-    catch (error) {
-      console.warn('Failed to queue a workout change', error)
-    }
   })
 }

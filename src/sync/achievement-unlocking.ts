@@ -21,7 +21,7 @@ export function startAchievementUnlocking({ services: { clock }, stores }: Unloc
       stores.achievements.mergeUnlocks(unlocks)
     }
     catch (error) {
-      // The workout is already stored, so its save must not be reported as failed.
+      // Full storage must fail neither the launch nor the write that led here.
       console.warn('Failed to store achievement unlocks', error)
     }
   }

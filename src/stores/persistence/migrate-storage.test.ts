@@ -21,6 +21,15 @@ describe('migrateStorage', () => {
     expect(storage.getString('steps')).toBe(expectedSteps)
   })
 
+  it('writes nothing to data of the current version, so that full storage still opens', () => {
+    const storage = createMemoryStorage([['schemaVersion', '3']])
+    const setSpy = jest.spyOn(storage, 'set')
+
+    migrateStorage(storage, migrations)
+
+    expect(setSpy).not.toHaveBeenCalled()
+  })
+
   it('refuses data of a later version', () => {
     expect(() => migrateStorage(createMemoryStorage([['schemaVersion', '4']]), migrations)).toThrow('at most 3, received 4')
   })

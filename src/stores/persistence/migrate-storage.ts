@@ -11,7 +11,10 @@ const STORAGE_MIGRATIONS: StorageMigration[] = []
 /** Upgrades stored data to the current schema version. Data of a later version is left untouched. */
 export function migrateStorage(storage: KeyValueStorage, migrations: StorageMigration[] = STORAGE_MIGRATIONS): void {
   const currentVersion = migrations.length + 1
-  const storedVersion = Number(storage.getString(SCHEMA_VERSION_KEY) ?? currentVersion)
+  if (storage.getString(SCHEMA_VERSION_KEY) === undefined)
+    storage.set(SCHEMA_VERSION_KEY, String(currentVersion))
+
+  const storedVersion = Number(storage.getString(SCHEMA_VERSION_KEY))
   if (storedVersion > currentVersion)
     throw new Error(`stored schemaVersion must be at most ${currentVersion}, received ${storedVersion}`)
 
@@ -19,5 +22,4 @@ export function migrateStorage(storage: KeyValueStorage, migrations: StorageMigr
     migrations[version - 1](storage)
     storage.set(SCHEMA_VERSION_KEY, String(version + 1))
   }
-  storage.set(SCHEMA_VERSION_KEY, String(currentVersion))
 }

@@ -58,6 +58,16 @@ export function openStatisticsIndex(storage: KeyValueStorage, records: WorkoutRe
     tables.set('all', mergeChildren('all'))
   }
 
+  function writeMonthCache(month: string): void {
+    try {
+      storage.set(CACHE_KEY_PREFIX + month, JSON.stringify({ total: tables.get(month), days: childTablesByPeriod.get(month) }))
+    }
+    catch (error) {
+      // The workouts are already stored, and the next launch rebuilds a missing cache.
+      console.warn(`caching the statistics of ${month} failed`, error)
+    }
+  }
+
   function recomputeDates(localDates: LocalDate[]): void {
     for (const localDate of localDates)
       setTable(localDate, toLocalMonth(localDate), mergeStatisticsTables(records.readWorkoutsOnDate(localDate, statisticsInputSchema).map(computeStatisticsTable)))
@@ -68,7 +78,7 @@ export function openStatisticsIndex(storage: KeyValueStorage, records: WorkoutRe
     recomputeYears(listUnique(months.map(getYear)))
 
     for (const month of months)
-      storage.set(CACHE_KEY_PREFIX + month, JSON.stringify({ total: tables.get(month), days: childTablesByPeriod.get(month) }))
+      writeMonthCache(month)
   }
 
   function loadMonth(month: string): void {

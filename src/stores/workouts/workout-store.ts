@@ -67,7 +67,15 @@ export function createWorkoutStore(storage: KeyValueStorage, clock: Clock): Work
 
     statistics.updateDates([...previousDates, ...newDates], () => newRecords.forEach(records.writeRecord))
     setState(createHistory(records, statistics), true)
-    changeListeners.forEach(listener => listener(changes, origin))
+    for (const listener of changeListeners) {
+      try {
+        listener(changes, origin)
+      }
+      catch (error) {
+        // The records are already stored, so the write must not be reported as failed.
+        console.warn('a workout change listener failed', error)
+      }
+    }
   }
 
   return {

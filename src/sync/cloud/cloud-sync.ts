@@ -2,7 +2,6 @@ import { createAccountClient } from '@/api/api-client'
 import { getErrorCode } from '@/api/request-error'
 import { exchangeSyncPage } from '@/api/sync-api'
 import { selectHasOtherAccounts } from '@/stores/account-store'
-import { subscribeToSavedChanges } from '@/sync/account-queue'
 import { combineStopFunctions, startWhileSignedIn } from '@/sync/conditional-task'
 import { startPoller } from '@/sync/poller'
 
@@ -48,7 +47,7 @@ const startAccountSync: AccountTask = (context, accountId) => {
     poller.stop,
     engine.stop,
     stores.achievements.subscribe(syncPendingRecords),
-    subscribeToSavedChanges(context, (changes, origin) => {
+    stores.workouts.subscribeToChanges((changes, origin) => {
       engine.handleChanges(changes, origin)
       syncPendingRecords()
     }),

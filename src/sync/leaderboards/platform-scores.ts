@@ -1,7 +1,6 @@
 import { createAccountClient } from '@/api/api-client'
 import { linkGamePlayer } from '@/api/game-service-api'
 import { listWeekDates, toLocalDate } from '@/domain/local-date'
-import { subscribeToSavedChanges } from '@/sync/account-queue'
 import { combineStopFunctions } from '@/sync/conditional-task'
 import { startOutboxWorker } from '@/sync/outbox-worker'
 import { LEADERBOARD_PERIODS, leaderboardQuerySchema } from '@contracts/leaderboard'
@@ -34,7 +33,7 @@ export const startPlatformScores: BackgroundTask = (context) => {
   const isConnected = (): boolean => account.getState().isGameServiceConnected && gameService.isAvailable
 
   return combineStopFunctions([
-    subscribeToSavedChanges(context, (changes, origin) => {
+    workouts.subscribeToChanges((changes, origin) => {
       if (origin === 'device' && isConnected() && changes.some(({ record }) => !record.deleted))
         enqueuePlatformScores(context)
     }),

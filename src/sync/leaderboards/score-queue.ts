@@ -3,7 +3,7 @@ import { createMembership, deleteMembership, submitScore, withdrawScore } from '
 import { queryKeys } from '@/api/query-keys'
 import { listWeekDates, toLocalDate } from '@/domain/local-date'
 import { selectHasOtherAccounts } from '@/stores/account-store'
-import { startAccountWorker, subscribeToSavedChanges } from '@/sync/account-queue'
+import { startAccountWorker } from '@/sync/account-queue'
 import { combineStopFunctions, startWhileSignedIn } from '@/sync/conditional-task'
 
 import type { AccountState } from '@/stores/account-store'
@@ -40,10 +40,10 @@ const startScoreWorker: AccountTask = (context, accountId) => {
 
 /** Sends the score of each workout that this device saves, and withdraws it when the workout is deleted. */
 export const startScoreQueue: BackgroundTask = (context) => {
-  const { account, outbox } = context.stores
+  const { account, outbox, workouts } = context.stores
   return combineStopFunctions([
     startWhileSignedIn(context, startScoreWorker),
-    subscribeToSavedChanges(context, (changes, origin) => {
+    workouts.subscribeToChanges((changes, origin) => {
       for (const change of origin === 'device' ? changes : []) {
         for (const accountId of listAffectedAccountIds(account.getState(), change))
           outbox.enqueue({ accountId, kind: QUEUE_KIND, subjectId: change.record.id })
