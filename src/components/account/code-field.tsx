@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
+import { FieldError } from '@/components/ui/field-error'
 import { useAnnouncement } from '@/hooks/use-announcement'
 import { createThemedStyles, useTheme } from '@/theme/theme'
 import { radius, spacing } from '@/theme/tokens'
@@ -62,7 +63,7 @@ export function CodeField({ code, error, onChangeCode }: CodeFieldProps): ReactN
           style={styles.input}
         />
       </View>
-      {error !== undefined && <AppText role="alert" variant="small" color="danger">{error}</AppText>}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   )
 }

@@ -41,8 +41,8 @@ export function PlayerAvatar({ alias, size = 40 }: PlayerAvatarProps): ReactNode
   }
   const { light, dark } = AVATAR_COLORS[getColorIndex(alias)]
   return (
-    <LinearGradient aria-hidden colors={[light, dark]} locations={[0, 0.7]} start={{ x: 0.1, y: 0 }} end={{ x: 0.7, y: 1 }} style={frameStyle}>
-      <AppText variant="heading" allowFontScaling={false} style={{ color: palette.white, fontSize: size * 0.44, lineHeight: size * 0.6 }}>
+    <LinearGradient colors={[light, dark]} locations={[0, 0.7]} start={{ x: 0.1, y: 0 }} end={{ x: 0.7, y: 1 }} style={frameStyle}>
+      <AppText aria-hidden variant="heading" allowFontScaling={false} style={{ color: palette.white, fontSize: size * 0.44, lineHeight: size * 0.6 }}>
         {/[\p{L}\p{N}]/u.exec(alias)?.[0].toUpperCase()}
       </AppText>
     </LinearGradient>

@@ -18,8 +18,8 @@ import type { ReactNode } from 'react'
 const WEEK_COUNT = 26
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  title: { flexGrow: 1 },
   detail: { flexShrink: 1 },
 })
 

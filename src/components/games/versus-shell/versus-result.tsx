@@ -10,6 +10,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { formatQuantity } from '@/domain/format'
 import { isWorkoutSaveable } from '@/domain/session/workout-recording'
 import { PLAYER_INDICES, VERSUS_SIDES } from '@/games/versus/versus-match'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { useGoBack } from '@/hooks/use-go-back'
 import { useLeaveGuard } from '@/hooks/use-leave-guard'
 import { useVersusWorkouts } from '@/hooks/workout/use-versus-workouts'
@@ -70,6 +71,8 @@ export function VersusResult({ round: { session, loop, isEndScreenVisible }, out
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false)
   const leave = useLeaveGuard(isAsking, () => setIsConfirmingLeave(true))
   const goBack = useGoBack()
+  const footerText = getFooterText(versusWorkouts)
+  useAnnouncement(isEndScreenVisible ? `${outcome.title} ${footerText}` : undefined)
 
   function leaveUnsaved(): void {
     versusWorkouts.decline()
@@ -78,7 +81,7 @@ export function VersusResult({ round: { session, loop, isEndScreenVisible }, out
 
   const footer = (
     <View style={styles.footer}>
-      <AppText aria-live="polite" variant="smallStrong" align="center">{getFooterText(versusWorkouts)}</AppText>
+      <AppText variant="smallStrong" align="center">{footerText}</AppText>
       <View style={styles.buttons}>
         {isAsking
           ? <OwnerButtons {...versusWorkouts} />
