@@ -7,6 +7,9 @@ export const radius = { sm: 8, md: 12, lg: 16, pill: 999 } as const
 /** The smallest width and height of anything that can be tapped. */
 export const MIN_TARGET_SIZE = 44
 
+/** For controls and notices over a workout or game, which cannot scroll: larger ones would cover the count. */
+export const MAX_OVERLAY_FONT_SCALE = 1.2
+
 export const fontFamily = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

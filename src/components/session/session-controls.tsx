@@ -1,10 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Button } from '@/components/ui/button'
 import { MODE_RULES } from '@/domain/session/workout-config'
 import { darkColors } from '@/theme/colors'
-import { spacing } from '@/theme/tokens'
+import { MAX_OVERLAY_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { MuteButton } from './mute-button'
 
@@ -22,12 +22,9 @@ interface SessionControlsProps {
 }
 
 const CONTROL_HEIGHT = 60
-/** With larger system text, three controls do not fit on one line. */
-const MAX_ONE_LINE_FONT_SCALE = 1.15
 
 const styles = StyleSheet.create({
-  controls: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  controls: { width: '100%', maxWidth: 480, alignSelf: 'center', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   mute: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT, backgroundColor: darkColors.surface2 },
   main: { flex: 3, paddingHorizontal: spacing.sm },
   end: { flex: 2, paddingHorizontal: spacing.sm },
@@ -37,7 +34,6 @@ const styles = StyleSheet.create({
 export function SessionControls({ session, onEnd, setupAction, recoveryAction }: SessionControlsProps): ReactNode {
   const isResumable = useStore(session, state => state.pauseReason !== null && state.pauseReason !== 'outOfView')
   const hasStarted = useStore(session, state => state.hasStarted)
-  const isStacked = useWindowDimensions().fontScale > MAX_ONE_LINE_FONT_SCALE
 
   function getMainAction(): ButtonProps | undefined {
     if (isResumable)
@@ -50,12 +46,9 @@ export function SessionControls({ session, onEnd, setupAction, recoveryAction }:
   const mainAction = recoveryAction ?? getMainAction()
   return (
     <View style={styles.controls}>
-      {mainAction && isStacked && <Button size="large" {...mainAction} />}
-      <View style={styles.row}>
-        <MuteButton style={styles.mute} />
-        {mainAction && !isStacked && <Button size="large" style={styles.main} {...mainAction} />}
-        <Button label="End" icon="stop" variant="secondary" size="large" style={styles.end} onPress={onEnd} />
-      </View>
+      <MuteButton style={styles.mute} />
+      {mainAction && <Button size="large" maxFontScale={MAX_OVERLAY_FONT_SCALE} style={styles.main} {...mainAction} />}
+      <Button label="End" icon="stop" variant="secondary" size="large" maxFontScale={MAX_OVERLAY_FONT_SCALE} style={styles.end} onPress={onEnd} />
     </View>
   )
 }

@@ -4,6 +4,7 @@ import { useStore } from 'zustand'
 import { Banner } from '@/components/ui/banner'
 import { isCameraSource, MODE_RULES } from '@/domain/session/workout-config'
 import { useSpokenPrompt } from '@/hooks/use-speech'
+import { MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens'
 
 import { CountdownDisc } from './countdown-disc'
 import { FramingGuide } from './framing-guide'
@@ -41,7 +42,7 @@ export function SessionPrompt({ session, camera, children }: PropsWithChildren<{
       return isFraming ? <FramingGuide prompt={prompt} hasViewfinder={isCameraSource(state.source)} /> : <PromptCard {...prompt} />
     return children ?? (state.isFrameRateLow && (
       <View style={styles.notice}>
-        <Banner icon="speedometer-slow" message="The camera is running slowly, so fast jumps may be missed. More light can help." />
+        <Banner icon="speedometer-slow" maxFontScale={MAX_OVERLAY_FONT_SCALE} message="The camera is running slowly, so fast jumps may be missed. More light can help." />
       </View>
     ))
   }

@@ -25,11 +25,11 @@ const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
 })
 
-export function AppText({ variant = 'body', color = 'text', align, isTabular, style, ...textProps }: AppTextProps): ReactNode {
+export function AppText({ variant = 'body', color = 'text', align, isTabular, maxFontSizeMultiplier, style, ...textProps }: AppTextProps): ReactNode {
   const { colors } = useTheme()
   return (
     <Text
-      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, isTabular && styles.tabular, style]}
       {...textProps}
     />

@@ -17,6 +17,8 @@ interface BannerProps {
   title?: string
   message: string
   tint?: TintName
+  /** Limits the message's growth with the system text size. */
+  maxFontScale?: number
   action?: { label: string, onPress: () => void }
 }
 
@@ -27,7 +29,7 @@ const styles = StyleSheet.create({
 })
 
 /** A notice within a screen, such as a denied permission or a failed save. A `rose` one is an error, which screen readers announce. */
-export function Banner({ icon, title, message, tint = 'amber', action }: BannerProps): ReactNode {
+export function Banner({ icon, title, message, tint = 'amber', maxFontScale, action }: BannerProps): ReactNode {
   const { foreground, background } = useTheme().colors.tints[tint]
   useAnnouncement(tint === 'rose' ? [title, message].filter(Boolean).join('. ') : undefined)
   return (
@@ -35,7 +37,7 @@ export function Banner({ icon, title, message, tint = 'amber', action }: BannerP
       <Icon name={icon} size={20} color={foreground} />
       <View style={styles.content}>
         {title !== undefined && <AppText variant="smallStrong">{title}</AppText>}
-        <AppText variant="small">{message}</AppText>
+        <AppText variant="small" maxFontSizeMultiplier={maxFontScale}>{message}</AppText>
         {action && <Button size="small" style={styles.action} {...action} />}
       </View>
     </View>

@@ -21,6 +21,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   size?: keyof typeof BUTTON_HEIGHTS
   icon?: IconName
   isLoading?: boolean
+  /** Limits the label's growth with the system text size. */
+  maxFontScale?: number
 }
 
 const BUTTON_HEIGHTS = { small: MIN_TARGET_SIZE, medium: 52, large: 60 } as const
@@ -50,7 +52,7 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
 })
 
-export function Button({ label, variant = 'primary', size = 'medium', icon, isLoading, disabled, style, ...touchableProps }: ButtonProps): ReactNode {
+export function Button({ label, variant = 'primary', size = 'medium', icon, isLoading, maxFontScale, disabled, style, ...touchableProps }: ButtonProps): ReactNode {
   const isLargeText = useIsLargeText()
   const { background, foreground } = getButtonColors(useTheme(), variant)
   return (
@@ -62,7 +64,7 @@ export function Button({ label, variant = 'primary', size = 'medium', icon, isLo
       {...touchableProps}
     >
       {isLoading ? <ActivityIndicator color={foreground} /> : icon && !isLargeText && <Icon name={icon} size={20} color={foreground} />}
-      <AppText variant={size === 'small' ? 'smallStrong' : 'bodyStrong'} align="center" style={[styles.label, { color: foreground }]}>
+      <AppText variant={size === 'small' ? 'smallStrong' : 'bodyStrong'} align="center" maxFontSizeMultiplier={maxFontScale} style={[styles.label, { color: foreground }]}>
         {label}
       </AppText>
     </Touchable>

@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native'
 
+import { useIsLargeText } from '@/hooks/use-large-text'
 import { createThemedStyles } from '@/theme/theme'
 import { spacing } from '@/theme/tokens'
 
@@ -32,27 +33,28 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface1,
   },
-  content: { gap: spacing.sm, padding: spacing.xxl },
+  content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.sm },
   icon: { alignSelf: 'center', marginBottom: spacing.xs },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  actions: { gap: spacing.sm, padding: spacing.xxl, paddingTop: spacing.md },
 }))
 
-/** One question and its two answers. `children` go between the message and the buttons. */
+/** One question and its two answers, which stay in view while long text scrolls. `children` go between the message and the buttons. */
 export function ConfirmCard(props: PropsWithChildren<ConfirmCardProps>): ReactNode {
   const { icon, title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, isLoading, onConfirm, onCancel, children } = props
   const styles = useStyles()
+  const isLargeText = useIsLargeText()
   return (
     <View style={styles.card}>
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {icon && <View style={styles.icon}><IconBadge icon={icon} tint={isDestructive ? 'rose' : 'orange'} size={56} /></View>}
+        {icon && !isLargeText && <View style={styles.icon}><IconBadge icon={icon} tint={isDestructive ? 'rose' : 'orange'} size={56} /></View>}
         <AppText role="heading" variant="heading" align="center">{title}</AppText>
         <AppText color="textSecondary" align="center">{message}</AppText>
         {children}
-        <View style={styles.actions}>
-          <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} isLoading={isLoading} onPress={onConfirm} />
-          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-        </View>
       </ScrollView>
+      <View style={styles.actions}>
+        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} isLoading={isLoading} onPress={onConfirm} />
+        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+      </View>
     </View>
   )
 }

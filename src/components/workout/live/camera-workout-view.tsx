@@ -8,6 +8,7 @@ import { SessionOverlay } from '@/components/session/session-overlay'
 import { SessionPrompt } from '@/components/session/session-prompt'
 import { Button } from '@/components/ui/button'
 import { useSessionCamera } from '@/hooks/workout/use-session-camera'
+import { MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens'
 
 import { LiveHeading } from './live-heading'
 import { RestTimer } from './rest-timer'
@@ -54,7 +55,7 @@ export function CameraWorkoutView({ session, config, exit, setupAction, onSwitch
           <LiveHeading state={state} config={config} onClose={exit.goBack} />
           <SessionPrompt session={session} camera={camera}>{renderStatus(state, config)}</SessionPrompt>
           {state.status === 'paused' && state.pauseReason !== 'outOfView' && (
-            <Button label="Switch source" icon="swap-horizontal" variant="secondary" size="small" style={styles.switchSource} onPress={onSwitchSource} />
+            <Button label="Switch source" icon="swap-horizontal" variant="secondary" size="small" maxFontScale={MAX_OVERLAY_FONT_SCALE} style={styles.switchSource} onPress={onSwitchSource} />
           )}
           <SessionControls session={session} onEnd={exit.requestEnd} setupAction={setupAction} />
         </SessionOverlay>
