@@ -4,9 +4,11 @@ import { createStandInNetworkStatus } from '@dev/stand-ins/stand-in-network-stat
 import { createStandInAppActivity } from '@dev/stand-ins/stand-in-phone'
 import { createStandInWatch, RESEND_INTERVAL_MS } from '@dev/stand-ins/wearables/stand-in-watch'
 import { createTestContext, flushPromises } from '@test/app-context'
+import { createAccountFixture } from '@test/online-fixtures'
 import { createPlanFields } from '@test/plan-fixture'
 
 import { startAchievementUnlocking } from './achievement-unlocking'
+import { startDuelAttemptTracking } from './duels/duel-attempts'
 import { startHealthSync } from './health-sync'
 import { startWatchHandoff } from './watch-handoff'
 
@@ -116,6 +118,7 @@ describe('a workout recorded on the watch', () => {
   })
 
   it('is not acknowledged until it has been saved', () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {})
     const { context, watch, getWorkout } = startRig()
     const failWrite = jest.spyOn(context.services.storage, 'set').mockImplementation(() => {
       throw new Error('storage is full')
@@ -179,6 +182,33 @@ describe('a workout started on the phone', () => {
     expect(getWorkout()).toMatchObject({ mode: 'skill', skillId: 'boxerStep', jumps: 3 })
     expect(context.stores.drafts.getState().size).toBe(0)
     expect(watch.listAcknowledgements().at(-1)).toEqual({ workoutId: WORKOUT_ID, isSaved: true })
+  })
+
+  describe('as a duel that started while the phone was locked, before the app was killed', () => {
+    function startDuelRig() {
+      const rig = createRig()
+      const account = createAccountFixture()
+      rig.context.stores.account.startSession(account)
+      rig.context.stores.watchLinks.put({ ...LINK, config: { mode: 'duel', duelId: 'duel-1' } })
+      rig.context.stores = createAppStores(rig.context.services)
+      startDuelAttemptTracking(rig.context)
+      rig.startTasks()
+      return { ...rig, accountId: account.id, attempts: rig.context.stores.duels.attempts }
+    }
+
+    it('spends the attempt with the watch’s count', () => {
+      const { attempts, context, deliver } = startDuelRig()
+      deliver(LINKED_REPORT)
+      context.services.clock.advanceBy(5000)
+      expect([...attempts.getState().values()]).toMatchObject([{ duelId: 'duel-1', jumps: 3, isFinal: true }])
+    })
+
+    it('adds no attempt to a duel that has been played since', () => {
+      const { accountId, attempts, deliver } = startDuelRig()
+      attempts.put({ id: crypto.randomUUID(), accountId, duelId: 'duel-1', jumps: 90, isFinal: true, refusalCode: null })
+      deliver(LINKED_REPORT)
+      expect([...attempts.getState().values()]).toMatchObject([{ jumps: 90 }])
+    })
   })
 
   it('keeps the jumps from before a switch to the watch when the app was killed', () => {

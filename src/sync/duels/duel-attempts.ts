@@ -35,18 +35,24 @@ export const startDuelAttemptTracking: BackgroundTask = ({ services: { clock }, 
     enqueueAttempt(attempt)
   }
 
+  function spendAttempt(id: string, duelId: string, jumps: number): void {
+    const accountId = account.getState().account?.id
+    // A watch can hand a duel over after it has been played again on the phone.
+    const isSpent = [...attempts.getState().values()].some(other => other.duelId === duelId && other.accountId === accountId)
+    if (accountId === undefined || isSpent)
+      return
+    const attempt = { id, accountId, duelId, jumps, isFinal: false, refusalCode: null }
+    attempts.put(attempt)
+    enqueueAttempt(attempt)
+  }
+
   function recordDraft(draft: WorkoutDraft, duelId: string): void {
     const attempt = attempts.getState().get(draft.id)
     const jumps = Math.min(draft.recording.jumpTimesMs.length, MAX_DUEL_JUMP_COUNT)
-    const accountId = account.getState().account?.id
-    if (attempt === undefined && accountId !== undefined && draft.stage !== 'recovered') {
-      const newAttempt = { id: draft.id, accountId, duelId, jumps, isFinal: false, refusalCode: null }
-      attempts.put(newAttempt)
-      enqueueAttempt(newAttempt)
-    }
-    else if (attempt?.isFinal === false && attempt.jumps !== jumps) {
+    if (attempt === undefined && draft.stage !== 'recovered')
+      spendAttempt(draft.id, duelId, jumps)
+    else if (attempt?.isFinal === false && attempt.jumps !== jumps)
       attempts.put({ ...attempt, jumps })
-    }
   }
 
   function updateAttempts(): void {
