@@ -1,6 +1,7 @@
+import { router } from 'expo-router'
 import { act, screen } from 'expo-router/testing-library'
 
-import { renderApp } from '@test/render-app'
+import { relaunchApp, renderApp } from '@test/render-app'
 import { createWorkoutFixture } from '@test/workout-fixture'
 import { allowCamera, pressButton } from '@test/workout-screen-steps'
 
@@ -148,12 +149,39 @@ describe('linked watch workout', () => {
     expect(stores.workouts.listRecordIds()).toHaveLength(0)
   })
 
-  it('asks before ending while the watch is out of range', async () => {
+  async function leaveRange() {
     const { services, performJumps, advanceClock } = await renderWorkout('watch')
     await performJumps(20)
     await act(async () => services.watchConnection.setStatus('disconnected'))
     await advanceClock(500)
     await advanceClock(3000)
+  }
+
+  it('says what a switch of source would lose while the watch is out of range', async () => {
+    await leaveRange()
+    await pressButton('Switch')
+    expect(screen.getByText('Bring your watch back first')).toBeOnTheScreen()
+  })
+
+  it('says what a back gesture would lose while the watch is out of range', async () => {
+    await leaveRange()
+    await act(async () => router.back())
+    expect(screen.getByRole('button', { name: 'End anyway' })).toBeOnTheScreen()
+  })
+
+  it('fault 10: is offered on Home at the launch after a kill', async () => {
+    const killedApp = await renderWorkout('watch')
+    await killedApp.performJumps(20)
+    await killedApp.advanceClock(2000)
+    const { stores } = await relaunchApp(killedApp)
+    await pressButton('Keep the 20 jumps so far')
+    await pressButton('Save')
+    expect(stores.workouts.getState().getStatistics('all', 'source:watch').jumpCount).toBe(20)
+    expect(screen.queryByText('Your watch has your workout')).toBeNull()
+  })
+
+  it('asks before ending while the watch is out of range', async () => {
+    await leaveRange()
     await pressButton('End')
     expect(screen).toHavePathname('/workout/live')
     await pressButton('End anyway')

@@ -18,7 +18,7 @@ export function useDraftRecovery(): void {
 
   useFocusEffect(useCallback(() => {
     for (const draft of drafts.getState().values()) {
-      // The watch has carried on, and will hand over the whole workout. The draft is the fallback if it never does.
+      // The watch has carried on, and will hand over the whole workout. Until then WatchDraftBanner offers the draft.
       if (watchLinks.isOrphaned(draft.id) && clock.getWallTimeMs() - Date.parse(draft.recording.startedAt) < MAX_WORKOUT_DURATION_SEC * 1000)
         continue
       const isUnsaved = workouts.getRecord(draft.id) === undefined

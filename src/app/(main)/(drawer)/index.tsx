@@ -5,6 +5,7 @@ import { GamesTile } from '@/components/home/games-tile'
 import { HomeTileGrid } from '@/components/home/home-tile'
 import { IntervalTile } from '@/components/home/interval-tile'
 import { TodayCard } from '@/components/home/today-card'
+import { WatchDraftBanner } from '@/components/home/watch-draft-banner'
 import { SkillTile } from '@/components/skills/skill-tile'
 import { Screen } from '@/components/ui/screen'
 import { useDraftRecovery } from '@/hooks/workout/use-draft-recovery'
@@ -18,6 +19,7 @@ export default function HomeScreen(): ReactNode {
 
   return (
     <Screen title="Skipline" leading="menu" trailing={<AchievementsButton />}>
+      <WatchDraftBanner />
       <TodayCard />
       <FreeJumpCard onStart={() => void startWorkout({ mode: 'free' })} />
       <HomeTileGrid>

@@ -1,5 +1,7 @@
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 
+import { OUT_OF_RANGE_PROMPT } from './out-of-range-prompt'
+
 import type { LiveWorkoutExit } from '@/hooks/workout/use-live-workout-exit'
 import type { ReactNode } from 'react'
 
@@ -9,7 +11,15 @@ const TEXTS = {
   duel: { title: 'End the duel early?', message: 'You have one attempt, so your count so far will be your result. The clock is still running.', confirmLabel: 'End duel', cancelLabel: 'Keep going' },
 }
 
-export function EndWorkoutDialog({ exit, hasStarted, isDuel }: { exit: LiveWorkoutExit, hasStarted: boolean, isDuel: boolean }): ReactNode {
+interface EndWorkoutDialogProps {
+  exit: LiveWorkoutExit
+  hasStarted: boolean
+  isDuel: boolean
+  isWatchOutOfRange: boolean
+}
+
+export function EndWorkoutDialog({ exit, hasStarted, isDuel, isWatchOutOfRange }: EndWorkoutDialogProps): ReactNode {
   const startedTexts = isDuel ? TEXTS.duel : TEXTS.workout
-  return <ConfirmDialog isVisible={exit.isConfirming} icon="flag-checkered" {...hasStarted ? startedTexts : TEXTS.notStarted} onConfirm={exit.confirm} onCancel={exit.cancel} />
+  const texts = hasStarted ? startedTexts : TEXTS.notStarted
+  return <ConfirmDialog isVisible={exit.isConfirming} icon="flag-checkered" {...isWatchOutOfRange ? OUT_OF_RANGE_PROMPT : texts} onConfirm={exit.confirm} onCancel={exit.cancel} />
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { isCameraSource } from '@/domain/session/workout-config'
+import { useWearableStatus } from '@/hooks/use-wearable-status'
 import { useLiveWorkoutExit } from '@/hooks/workout/use-live-workout-exit'
 import { getSourcePickerHref } from '@/hooks/workout/use-start-workout'
 import { useWorkoutSession } from '@/hooks/workout/use-workout-session'
@@ -28,6 +29,8 @@ export function LiveWorkout({ config, initialSource }: { config: LiveWorkoutConf
   const hasStarted = useStore(session, state => state.hasStarted)
   const exit = useLiveWorkoutExit(session)
   const [isSwitchingSource, setIsSwitchingSource] = useState(false)
+  const { watch } = useWearableStatus()
+  const isWatchOutOfRange = source === 'watch' && hasStarted && watch !== 'connected'
 
   const viewProps: LiveViewProps = {
     session,
@@ -40,8 +43,8 @@ export function LiveWorkout({ config, initialSource }: { config: LiveWorkoutConf
   return (
     <View style={styles.screen}>
       {isCameraSource(source) ? <CameraWorkoutView {...viewProps} /> : <WearableWorkoutView key={source} {...viewProps} />}
-      <SwitchSourceSheet session={session} isVisible={isSwitchingSource} onClose={() => setIsSwitchingSource(false)} />
-      <EndWorkoutDialog exit={exit} hasStarted={hasStarted} isDuel={config.mode === 'duel'} />
+      <SwitchSourceSheet session={session} isVisible={isSwitchingSource} isWatchOutOfRange={isWatchOutOfRange} onClose={() => setIsSwitchingSource(false)} />
+      <EndWorkoutDialog exit={exit} hasStarted={hasStarted} isDuel={config.mode === 'duel'} isWatchOutOfRange={isWatchOutOfRange} />
     </View>
   )
 }

@@ -10,13 +10,14 @@ import { COMPANIONS } from '@/components/companion/companions'
 import { CountdownDisc } from '@/components/session/countdown-disc'
 import { SessionControls } from '@/components/session/session-controls'
 import { SessionOverlay } from '@/components/session/session-overlay'
+import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { selectCompanionIndex } from '@/domain/companion/reveal'
 import { useStores } from '@/hooks/use-app-context'
 import { useWearableFeed } from '@/hooks/workout/use-wearable-feed'
 import { spacing } from '@/theme/tokens'
 
 import { LiveHeading } from './live-heading'
-import { OutOfRangeDialog } from './out-of-range-dialog'
+import { OUT_OF_RANGE_PROMPT } from './out-of-range-prompt'
 
 import type { LiveViewProps } from './camera-workout-view'
 import type { CompanionFrame } from '@/components/companion/companion-scene'
@@ -66,7 +67,7 @@ export function WearableWorkoutView({ session, config, exit, setupAction, onSwit
           recoveryAction={isInterrupted ? switchAction : undefined}
         />
       </SessionOverlay>
-      <OutOfRangeDialog isVisible={isAskingToEnd && !isFinished} onEnd={() => session.finish('user')} onCancel={() => setIsAskingToEnd(false)} />
+      <ConfirmDialog {...OUT_OF_RANGE_PROMPT} isVisible={isAskingToEnd && !isFinished} onConfirm={() => session.finish('user')} onCancel={() => setIsAskingToEnd(false)} />
     </>
   )
 }
