@@ -90,6 +90,19 @@ test('linked watch intervals', async ({ app, page }) => {
   await captureScreen(app, 'watch-done')
 })
 
+test('linked watch workout after a kill', async ({ app, page }) => {
+  await launchWithWearables(app)
+  await startWearableFreeJump(app, 'Watch')
+  await performWearableJumps(app, 'watchConnection', 24)
+  await page.evaluate(() => window.skipline.services.watchConnection.setStatus('disconnected'))
+  await app.advanceClock(3500)
+  await app.pressButton('Switch')
+  await captureScreen(app, 'watch-switch-out-of-range')
+  await app.relaunch()
+  await expect(app.getText('Your watch has your workout')).toBeVisible()
+  await captureScreen(app, 'home-watch-draft')
+})
+
 test('watch problems before the start', async ({ app, page }) => {
   await app.launch()
   await app.stopClock()

@@ -141,3 +141,13 @@ test('recovered summary', async ({ app }) => {
   await openSummary(app, createDraft(Array.from({ length: 34 }, (_, streakIndex) => 20 + streakIndex * 37 % 140), 'recovered'))
   await captureScreen(app, 'summary-recovered')
 })
+
+test('recovered Local Versus round', async ({ app, page }) => {
+  const draft = createDraft([96])
+  draft.recording.config = { mode: 'localVersus', gameId: 'balloonParty' }
+  await app.launch()
+  await page.evaluate(value => window.skipline.stores.drafts.put(value), { ...draft, rightJumpTimesMs: draft.recording.jumpTimesMs.slice(14) })
+  await app.relaunch()
+  await expect(app.getText('Which side were you?')).toBeVisible()
+  await captureScreen(app, 'summary-recovered-versus')
+})
