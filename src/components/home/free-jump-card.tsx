@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
   text: { flex: 1, alignItems: 'flex-start', paddingLeft: spacing.lg, paddingVertical: spacing.lg },
   button: { marginTop: spacing.md, paddingRight: spacing.xxl },
   illustration: { paddingRight: spacing.sm },
-  disc: { position: 'absolute', right: -20, width: 168, height: 168, borderRadius: radius.pill, backgroundColor: palette.orange[950], opacity: 0.55 },
+  disc: { position: 'absolute', right: -72, width: 216, height: 216, borderRadius: radius.pill, backgroundColor: palette.orange[950], opacity: 0.45 },
 })
 
 export function FreeJumpCard({ onStart }: { onStart: () => void }): ReactNode {
