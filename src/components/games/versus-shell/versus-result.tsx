@@ -6,7 +6,6 @@ import { EndScreen } from '@/components/games/shell/end-screen'
 import { SIDE_STYLES } from '@/components/games/versus/versus-sides'
 import { AppText } from '@/components/ui/app-text'
 import { Button } from '@/components/ui/button'
-import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { formatQuantity } from '@/domain/format'
 import { isWorkoutSaveable } from '@/domain/session/workout-recording'
 import { PLAYER_INDICES, VERSUS_SIDES } from '@/games/versus/versus-match'
@@ -16,6 +15,7 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard'
 import { useVersusWorkouts } from '@/hooks/workout/use-versus-workouts'
 import { spacing } from '@/theme/tokens'
 
+import { LeaveRoundDialog } from './leave-round-dialog'
 import { SideResultCard } from './side-result-card'
 
 import type { GameOutcome } from '@/components/games/game-definition'
@@ -115,16 +115,7 @@ export function VersusResult({ round: { session, loop, isEndScreenVisible }, out
           </View>
         </EndScreen>
       )}
-      <ConfirmDialog
-        isVisible={isConfirmingLeave}
-        title="Leave without saving?"
-        message="Pick your side first to keep your jumps."
-        confirmLabel="Leave"
-        cancelLabel="Stay"
-        isDestructive
-        onConfirm={leaveUnsaved}
-        onCancel={() => setIsConfirmingLeave(false)}
-      />
+      <LeaveRoundDialog isVisible={isConfirmingLeave} onConfirm={leaveUnsaved} onCancel={() => setIsConfirmingLeave(false)} />
     </>
   )
 }

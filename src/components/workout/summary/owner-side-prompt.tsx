@@ -1,8 +1,8 @@
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
+import { LeaveRoundDialog } from '@/components/games/versus-shell/leave-round-dialog'
 import { SIDE_STYLES } from '@/components/games/versus/versus-sides'
-import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { ListCard } from '@/components/ui/list-card'
 import { ListRow } from '@/components/ui/list-row'
 import { Screen } from '@/components/ui/screen'
@@ -59,16 +59,7 @@ export function OwnerSidePrompt({ workouts, onChoose }: { workouts: Workout[], o
           ))}
         </ListCard>
       </StateView>
-      <ConfirmDialog
-        isVisible={isConfirmingLeave}
-        title="Leave without saving?"
-        message="Pick your side first to keep your jumps."
-        confirmLabel="Leave"
-        cancelLabel="Stay"
-        isDestructive
-        onConfirm={discardRound}
-        onCancel={() => setIsConfirmingLeave(false)}
-      />
+      <LeaveRoundDialog isVisible={isConfirmingLeave} onConfirm={discardRound} onCancel={() => setIsConfirmingLeave(false)} />
     </Screen>
   )
 }
