@@ -37,7 +37,7 @@ export interface LocalDuelSources {
   serverDuels: Duel[]
   /** Oldest first. */
   challenges: QueuedChallenge[]
-  answerByDuelId: ReadonlyMap<string, DuelAnswer>
+  answerByDuelId: ReadonlyMap<string, DuelAnswer | undefined>
   attempts: DuelAttempt[]
   wallTimeMs: number
 }

@@ -25,8 +25,9 @@ export function selectLocalDuels({ cache, attempts, outboxItems }: DuelStates, a
 
   return listLocalDuels({
     serverDuels: selectDuels(cache, accountId),
-    challenges: listItems(DUEL_QUEUE_KINDS.challenge).map(item => queuedChallengeSchema.parse(item.payload)),
-    answerByDuelId: new Map(listItems(DUEL_QUEUE_KINDS.answer).map(item => [item.subjectId, duelAnswerSchema.parse(item.payload)])),
+    // Home renders this list, so a damaged payload is left out instead of thrown.
+    challenges: listItems(DUEL_QUEUE_KINDS.challenge).flatMap(item => queuedChallengeSchema.safeParse(item.payload).data ?? []),
+    answerByDuelId: new Map(listItems(DUEL_QUEUE_KINDS.answer).map(item => [item.subjectId, duelAnswerSchema.safeParse(item.payload).data])),
     attempts: [...attempts.values()].filter(attempt => attempt.accountId === accountId),
     wallTimeMs,
   })
