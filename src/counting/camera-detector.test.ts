@@ -19,6 +19,15 @@ function recordLifts({ lift, durationMs, apexTimesMs = [2000] }) {
   return raiseBody(frames, timestampMs => Math.max(0, ...apexTimesMs.map(apexMs => lift * (1 - (2 * (timestampMs - apexMs) / durationMs) ** 2))))
 }
 
+/** Moves the feet by `hipFraction` of the hips' vertical movement since the first frame, as the pose model does. */
+function setFootDrift(frames, hipFraction) {
+  const firstLandmarks = frames[0].landmarks
+  return frames.map((frame) => {
+    const drift = hipFraction * (frame.landmarks[LANDMARK_INDEX.leftHip].y - firstLandmarks[LANDMARK_INDEX.leftHip].y)
+    return mapLandmarks(frame, (landmark, index) => index >= LANDMARK_INDEX.leftAnkle ? { ...landmark, y: firstLandmarks[index].y + drift } : landmark)
+  })
+}
+
 function transformBetween(frames, startMs, endMs, transform) {
   return frames.map(frame => frame.timestampMs >= startMs && frame.timestampMs < endMs ? transform(frame) : frame)
 }
@@ -79,6 +88,16 @@ describe('twenty jumps', () => {
     expect(detectJumps(recordActivities([createActivity('bounce', 20)]).map(lean))).toHaveLength(20)
   })
 
+  it('count as 20 when the model flattens each apex and understates the rise of the feet', () => {
+    // The trunk rises for 200 ms, stays near its apex for 280 ms and falls for 120 ms.
+    const getLift = cycleMs => Math.min(0.09 * cycleMs / 200, 0.09 - 0.02 * (cycleMs - 200) / 280, 0.07 * (600 - cycleMs) / 120)
+    const frames = raiseBody(recordActivities([createActivity('stand', 12)], { jitter: 0 }), (timestampMs) => {
+      const elapsedMs = timestampMs - 1800
+      return elapsedMs > 0 && elapsedMs < 20 * 600 ? getLift(elapsedMs % 600) : 0
+    })
+    expect(detectJumps(setFootDrift(frames, 0.4))).toHaveLength(20)
+  })
+
   it('count as 20 while the camera drifts', () => {
     const frames = raiseBody(recordActivities([createActivity('bounce', 20, LOW_HOP)]), timestampMs => 0.05 * Math.sin(timestampMs / 2000))
     expect(detectJumps(frames)).toHaveLength(20)
@@ -109,17 +128,14 @@ describe('a planted foot', () => {
 })
 
 describe('standing up with drifting feet', () => {
-  /** The pose model's feet follow a tenth of the hips' movement. */
-  function addFootDrift(frames) {
-    const standingHipY = frames[0].landmarks[LANDMARK_INDEX.leftHip].y
-    return frames.map((frame) => {
-      const drift = 0.1 * (frame.landmarks[LANDMARK_INDEX.leftHip].y - standingHipY)
-      return mapLandmarks(frame, (landmark, index) => index >= LANDMARK_INDEX.leftAnkle ? { ...landmark, y: landmark.y + drift } : landmark)
-    })
-  }
-
   it('counts as 0 in quick squats', () => {
-    expect(detectJumps(addFootDrift(recordActivities([createActivity('squat', 10, { pacePerMin: 58, amplitudeM: 0.25 })])))).toEqual([])
+    const frames = recordActivities([createActivity('squat', 10, { pacePerMin: 58, amplitudeM: 0.25 })])
+    expect(detectJumps(setFootDrift(frames, 0.1))).toEqual([])
+  })
+
+  it('counts as 0 in rhythmic half squats', () => {
+    const frames = recordActivities([createActivity('kneeBounce', 10, { pacePerMin: 80, amplitudeM: 0.13 })])
+    expect(detectJumps(setFootDrift(frames, 0.2))).toEqual([])
   })
 
   it('counts as 0 when each rise stops abruptly and pauses', () => {
@@ -127,7 +143,7 @@ describe('standing up with drifting feet', () => {
       const depth = 0.12 * Math.max(0, Math.sin(2 * Math.PI * frame.timestampMs / 750))
       return mapLandmarks(frame, (landmark, index) => index <= LANDMARK_INDEX.rightHip ? { ...landmark, y: landmark.y + depth } : landmark)
     })
-    expect(detectJumps(addFootDrift(frames))).toEqual([])
+    expect(detectJumps(setFootDrift(frames, 0.1))).toEqual([])
   })
 })
 
@@ -152,6 +168,11 @@ describe('walking', () => {
 
   it('counts as 0 when the bob travels across the frame', () => {
     expect(detectJumps(moveBody((landmark, elapsedSec) => ({ ...landmark, x: landmark.x + 0.4 * elapsedSec })))).toEqual([])
+  })
+
+  it('is told from low hops by speed: the same bob counts while it drifts sideways', () => {
+    const frames = moveBody((landmark, elapsedSec) => ({ ...landmark, x: landmark.x + 0.28 * elapsedSec }))
+    expect(detectJumps(frames).length).toBeGreaterThanOrEqual(8)
   })
 
   it('counts as 0 when the bob grows toward the camera', () => {
@@ -189,6 +210,35 @@ describe('a low hop', () => {
 
   it('does not count in a game with the feet planted', () => {
     expect(countJumps([createActivity('kneeBounce', 10, { pacePerMin: 150 })], {}, 'game')).toBe(0)
+  })
+})
+
+describe('a marginal hop', () => {
+  /** Hops 500 ms apart with these heights, as fractions of the frame height. */
+  function recordHops(lifts) {
+    return raiseBody(recordActivities([createActivity('stand', 3)], { jitter: 0 }), (timestampMs) => {
+      const phase = (timestampMs - FIRST_APEX_MS) / 500 + 0.5
+      return (lifts[Math.floor(phase)] ?? 0) * Math.sin(Math.PI * phase) ** 2
+    })
+  }
+
+  /** 0.3 g at the apex. */
+  const LOW = 0.018
+  /** 0.15 g at the apex. */
+  const MARGINAL = 0.009
+
+  it('counts on the beat between two jumps of a run', () => {
+    expect(detectJumps(recordHops([LOW, LOW, LOW, MARGINAL, LOW]))).toHaveLength(5)
+  })
+
+  it('does not extend a run, however often it repeats', () => {
+    expect(detectJumps(recordHops([LOW, LOW, LOW, MARGINAL, MARGINAL, MARGINAL, MARGINAL]))).toHaveLength(3)
+  })
+
+  it('does not count with the feet planted', () => {
+    const frames = recordHops([LOW, LOW, LOW, MARGINAL, LOW])
+    const plantedFrames = setFootDrift(frames, 0)
+    expect(detectJumps(transformBetween(frames, 3250, 3750, frame => plantedFrames[frames.indexOf(frame)]))).toHaveLength(4)
   })
 })
 

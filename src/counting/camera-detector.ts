@@ -1,8 +1,8 @@
 import { stepApexFinder } from './detector/apex-finder'
 import { measureBody, smoothBodyScale } from './detector/body-sample'
-import { addHop, countRunHops, createJumpRun, isRunActive } from './detector/jump-run'
+import { addHop, countRunHops, createJumpRun, deferHop, isRunActive } from './detector/jump-run'
 import { APEX_HALF_WINDOW_MS, measureLift } from './detector/lift-measurement'
-import { areFeetVisible, isHop, isSingleJump } from './detector/lift-rules'
+import { areFeetVisible, isHop, isMarginalHop, isSingleJump } from './detector/lift-rules'
 import { createStepFinder, findRunningSteps } from './detector/step-finder'
 
 import type { ApexFinderState, Rise } from './detector/apex-finder'
@@ -66,6 +66,8 @@ function detectTrunkJumps({ run, mode }: CameraDetectorState, track: Track, samp
     const lift = measureLift(track.history, track.unmeasuredRises.shift()!)
     if (isHop(lift, isRunActive(run, lift.timestampMs)))
       jumps.push(...addHop(run, lift, { isSingleJump: isSingleJump(lift, mode === 'game'), areFeetVisible: areFeetVisible(lift) }))
+    else if (isMarginalHop(lift))
+      deferHop(run, lift)
   }
   return jumps
 }

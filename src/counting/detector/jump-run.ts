@@ -14,7 +14,10 @@ export interface JumpRunState {
   periodMs: number
   trunkRise: number
   acceleration: number
+  /** Consecutive hops in rhythm, which start a run once there are enough. */
   pendingHops: Hop[]
+  /** Weak and marginal hops since `lastJumpMs`, which count only on a beat between two jumps. */
+  deferredHops: Hop[]
   /** Time without tracking since `lastJumpMs`. */
   untrackedMs: number
 }
@@ -28,7 +31,7 @@ const RUN_START_HOP_COUNT = 3
 const RUN_START_HOP_COUNT_FEET_HIDDEN = 4
 /** A hop with less than this fraction of the run's acceleration may be the settle after the last jump. */
 const WEAK_HOP_FRACTION = 0.4
-/** A weak hop fills a beat when it is at least this fraction of the period from the jumps on both sides. */
+/** A deferred hop fills a beat when it is at least this fraction of the period from the jumps on both sides. */
 const BEAT_FRACTION = 0.7
 /** A run is presumed to continue through a loss of tracking up to this long, such as a bystander crossing. */
 const MAX_UNTRACKED_MS = 600
@@ -36,7 +39,7 @@ const AVERAGE_WEIGHT = 0.5
 
 export function createJumpRun(): JumpRunState {
   'worklet'
-  return { lastJumpMs: -Infinity, isRhythmic: false, periodMs: MAX_JUMP_INTERVAL_MS / 2, trunkRise: 0, acceleration: 0, pendingHops: [], untrackedMs: 0 }
+  return { lastJumpMs: -Infinity, isRhythmic: false, periodMs: MAX_JUMP_INTERVAL_MS / 2, trunkRise: 0, acceleration: 0, pendingHops: [], deferredHops: [], untrackedMs: 0 }
 }
 
 function followsLastJump(run: JumpRunState, timestampMs: number): boolean {
@@ -64,6 +67,7 @@ function countHops(run: JumpRunState, hops: Hop[]): DetectedJump[] {
     run.acceleration += weight * (hop.acceleration - run.acceleration)
     run.lastJumpMs = hop.timestampMs
     run.untrackedMs = 0
+    run.deferredHops = []
     jumps.push({ t: hop.timestampMs, confidence: Math.min(1, 0.5 + Math.max(0, hop.acceleration) / 2) })
   }
   return jumps
@@ -77,16 +81,23 @@ export function countRunHops(run: JumpRunState, hops: Hop[]): DetectedJump[] {
   return countHops(run, hops)
 }
 
-/** Returns the hops between the run's last jump and `nextHop`: the beats that were not tracked, or else the weak hops on a beat. */
+/** Returns the hops between the run's last jump and `nextHop`: the beats that were not tracked, or else the deferred hops on a beat. */
 function findMissedHops(run: JumpRunState, nextHop: Hop): Hop[] {
   'worklet'
   const { lastJumpMs, periodMs } = run
   if (run.untrackedMs === 0)
-    return run.pendingHops.filter(hop => Math.min(hop.timestampMs - lastJumpMs, nextHop.timestampMs - hop.timestampMs) > BEAT_FRACTION * periodMs)
+    return run.deferredHops.filter(hop => Math.min(hop.timestampMs - lastJumpMs, nextHop.timestampMs - hop.timestampMs) > BEAT_FRACTION * periodMs)
   const intervalMs = nextHop.timestampMs - lastJumpMs
   const beatCount = Math.round(intervalMs / periodMs)
   const missedCount = Math.max(0, Math.min(beatCount - 1, Math.ceil(run.untrackedMs / periodMs) + 1))
   return Array.from({ length: missedCount }, (_, index) => ({ ...nextHop, timestampMs: lastJumpMs + intervalMs * (index + 1) / (missedCount + 1) }))
+}
+
+/** Within a run, keeps `hop` for the next jump to confirm. It does not extend the run. */
+export function deferHop(run: JumpRunState, hop: Hop): void {
+  'worklet'
+  if (isRunActive(run, hop.timestampMs))
+    run.deferredHops.push(hop)
 }
 
 /** Appends `hop` to `hops` and drops the earlier ones that are out of rhythm with it. */
@@ -113,6 +124,7 @@ export function addHop(run: JumpRunState, hop: Hop, evidence: { isSingleJump: bo
   if (run.isRhythmic && !isWeak)
     return countRunHops(run, [...findMissedHops(run, hop), hop])
 
+  deferHop(run, hop)
   run.pendingHops = extendRhythm(run.pendingHops, hop)
   if (run.pendingHops.length >= (evidence.areFeetVisible ? RUN_START_HOP_COUNT : RUN_START_HOP_COUNT_FEET_HIDDEN))
     return countRunHops(run, run.pendingHops)
