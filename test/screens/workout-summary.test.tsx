@@ -58,7 +58,7 @@ describe('summary', () => {
 
   it('shows a failed save, and saves on the next try', async () => {
     const { services, getSavedWorkout } = await renderSummary()
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {})
+    jest.spyOn(console, 'warn').mockImplementation(() => {})
     const storageSpy = jest.spyOn(services.storage, 'set').mockImplementation(() => {
       throw new Error('storage is full')
     })
