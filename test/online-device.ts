@@ -49,7 +49,7 @@ export function setUpOnlineDevices() {
       stop,
       getAccount: () => context.stores.account.getState().account,
       waitForEmptyOutbox: () => waitUntil(() => context.stores.outbox.getState().size === 0),
-      async signIn(name = 'sam') {
+      async signIn(name = 'skipper') {
         const email = `${name}@skipline.test`
         await requestSignInCode(createApiClient(services), email)
         await signIn(context, { email, code: server.getSignInCode(email) })

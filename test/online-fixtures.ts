@@ -6,15 +6,15 @@ import type { Duel } from '@contracts/duel'
 import type { StandInServices } from '@dev/stand-ins/stand-in-services'
 
 export function createAccountFixture(overrides: Partial<Account> = {}): Account {
-  return { id: crypto.randomUUID(), email: 'sam@skipline.test', alias: 'Sam', isPro: false, proExpiresAt: null, isLeaderboardMember: false, gamePlayers: [], ...overrides }
+  return { id: crypto.randomUUID(), email: 'skipper@skipline.test', alias: 'Skipper', isPro: false, proExpiresAt: null, isLeaderboardMember: false, gamePlayers: [], ...overrides }
 }
 
-/** An accepted challenge from Ada that nobody has played. */
+/** An accepted challenge from Hopper that nobody has played. */
 export function createDuelFixture(overrides: Partial<Duel> = {}): Duel {
   return {
     id: crypto.randomUUID(),
     state: 'received',
-    opponentAlias: 'Ada',
+    opponentAlias: 'Hopper',
     myJumps: null,
     theirJumps: null,
     outcome: null,

@@ -20,7 +20,7 @@ async function createInvite(app) {
 
 test('plays a whole duel between two phones', async ({ app: challenger, secondApp: opponent, server }) => {
   test.slow()
-  await Promise.all([openDuels(challenger, server, 'Ada'), openDuels(opponent, server, 'Bo')])
+  await Promise.all([openDuels(challenger, server, 'Hopper'), openDuels(opponent, server, 'Bo')])
   const inviteCode = await createInvite(challenger)
   await playDuel(challenger, 24)
   await saveWorkout(challenger)
@@ -29,10 +29,10 @@ test('plays a whole duel between two phones', async ({ app: challenger, secondAp
   await opponent.pressButton('Enter code')
   await opponent.page.getByRole('textbox', { name: 'Invite code' }).fill(` ${inviteCode.toLowerCase().replace('-', ' ')} `)
   await opponent.pressButton('Join duel')
-  await expect(opponent.page.getByRole('group', { name: 'Ada: Count hidden' })).toBeVisible()
+  await expect(opponent.page.getByRole('group', { name: 'Hopper: Count hidden' })).toBeVisible()
   await playDuel(opponent, 20)
   await saveWorkout(opponent)
-  await expect(opponent.getText('Ada won by 4 jumps.')).toBeVisible()
+  await expect(opponent.getText('Hopper won by 4 jumps.')).toBeVisible()
 
   await challenger.advanceClock(POLL_INTERVAL_MS)
   await expect(challenger.getText('You beat Bo by 4 jumps.')).toBeVisible()
@@ -40,7 +40,7 @@ test('plays a whole duel between two phones', async ({ app: challenger, secondAp
 })
 
 test('takes the count so far as the result when the app is killed', async ({ app, server }) => {
-  await openDuels(app, server, 'Ada')
+  await openDuels(app, server, 'Hopper')
   await createInvite(app)
   const duelPath = new URL(app.page.url()).pathname
   await startDuelAttempt(app)
@@ -54,7 +54,7 @@ test('takes the count so far as the result when the app is killed', async ({ app
 })
 
 test('explains a result that arrives after the expiry, and keeps the workout', async ({ app, server }) => {
-  await openDuels(app, server, 'Ada')
+  await openDuels(app, server, 'Hopper')
   await createInvite(app)
   await setOnline(app, false)
   await playDuel(app, 15)

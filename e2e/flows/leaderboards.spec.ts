@@ -8,7 +8,7 @@ test('acceptance 8: a score saved offline is submitted once after reconnecting',
   await launchWithCamera(app)
   await app.openDrawerItem('Leaderboards')
   await app.pressButton('Sign in')
-  await completeSignIn(app, server, { email: 'sam@skipline.test', alias: 'Sam' })
+  await completeSignIn(app, server, { email: 'skipper@skipline.test', alias: 'Skipper' })
   await app.pressButton('Join the leaderboards')
   await expect(app.getText('Jump to get a rank')).toBeVisible()
 

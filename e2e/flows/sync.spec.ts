@@ -6,7 +6,7 @@ import { completePurchase, completeSignIn, setOnline, signIn } from '../support/
 import { storeWorkouts } from '../support/seed-steps'
 import { completeFreeJump, launchWithCamera } from '../support/workout-steps'
 
-const EMAIL = 'sam@skipline.test'
+const EMAIL = 'skipper@skipline.test'
 const SYNC_INTERVAL_MS = 30_000
 const SESSION_EXPIRY_MS = 181 * 24 * 60 * 60 * 1000
 
@@ -19,7 +19,7 @@ async function enableSyncOnBoth(deviceA, deviceB, server) {
   await completePurchase(deviceA)
   await deviceA.navigateTo('/settings')
   await getSyncSwitch(deviceA).click()
-  await completeSignIn(deviceA, server, { email: EMAIL, alias: 'Sam' })
+  await completeSignIn(deviceA, server, { email: EMAIL, alias: 'Skipper' })
   await expect(deviceA.getText('Up to date')).toBeVisible()
 
   await deviceB.navigateTo('/settings')
@@ -72,7 +72,7 @@ test('fault 18: a workout deleted on A while B is offline stays deleted', async 
 test('returns to sign-in on a 401 and keeps the workouts', async ({ app, server }) => {
   await app.launch()
   await storeWorkouts(app, [createWorkoutFixture({ localDate: toLocalDate(Date.now()) })])
-  await signIn(app, server, { email: EMAIL, alias: 'Sam' })
+  await signIn(app, server, { email: EMAIL, alias: 'Skipper' })
   server.advanceTime(SESSION_EXPIRY_MS)
 
   await app.navigateTo('/duels')

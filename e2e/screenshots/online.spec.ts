@@ -7,8 +7,8 @@ import { completePurchase, completeSignIn, requestCode, setOnline, signIn } from
 import { storeWorkouts } from '../support/seed-steps'
 
 const SEEDED_PLAYER = { email: 'player1@skipline.test' }
-const NEW_PLAYER = { email: 'maximiliana.featherstonehaugh@skipline.test', alias: 'WWWMaximilianaWWWWWWWWWW' }
-const LONG_ALIAS = 'Bartholomew Double-Under'
+const NEW_PLAYER = { email: 'a.very.long.address.for.layout@skipline.test', alias: 'WWWWideAliasWWWWWWWWWWWW' }
+const LONG_ALIAS = 'Crossover Double-Under'
 
 test.describe.configure({ timeout: 600_000 })
 
@@ -66,7 +66,7 @@ test('sign-in and account', async ({ app, server }) => {
   await app.pressButton('Sign out')
   await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click()
   await app.page.getByRole('switch', { name: 'Cloud sync' }).click()
-  await completeSignIn(app, server, { email: 'sam@skipline.test', alias: 'Sam' })
+  await completeSignIn(app, server, { email: 'skipper@skipline.test', alias: 'Skipper' })
   await captureText(app, 'Upload them', 'account-upload-question')
   await app.pressButton('Upload them')
   await captureText(app, 'Your Pro is with another account', 'account-purchase-conflict')
@@ -88,7 +88,7 @@ test('leaderboards', async ({ app, server }) => {
   await app.navigateTo('/leaderboards')
   await captureText(app, 'See where you stand', 'leaderboards-signed-out')
   await app.navigateTo('/')
-  await signIn(app, server, { email: 'sam@skipline.test', alias: 'Sam' })
+  await signIn(app, server, { email: 'skipper@skipline.test', alias: 'Skipper' })
   await captureRequestStates(app, { path: '/leaderboards', apiPattern: `${server.apiUrl}/leaderboards?*`, name: 'leaderboards' })
   await captureText(app, 'The top spot is free. One workout takes it.', 'leaderboards-empty')
   await storeWorkouts(app, [createWorkoutFixture({ localDate: toLocalDate(Date.now()), jumps: 742, durationSec: 400 })])

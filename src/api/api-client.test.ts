@@ -50,7 +50,7 @@ describe('API client', () => {
 
   it('does not repeat a request that mails a code', async () => {
     const { api, client } = createClient()
-    await catchFailure(requestSignInCode(client, 'sam@skipline.test'))
+    await catchFailure(requestSignInCode(client, 'skipper@skipline.test'))
     expect(api.requests).toHaveLength(1)
   })
 

@@ -35,16 +35,16 @@ describe('sign-in', () => {
     return { ...app, api }
   }
 
-  async function requestCode(email = 'sam@skipline.test') {
+  async function requestCode(email = 'skipper@skipline.test') {
     await typeText('Email', email)
     await submitButton('Send code')
   }
 
   it('normalises the typed address and a pasted code', async () => {
     const { api } = await openSignIn()
-    await requestCode(' Sam@Skipline.test ')
+    await requestCode(' Skipper@Skipline.test ')
     await typeText('Six-digit code', 'Your code: 123 456')
-    expect(api.listBodies('POST /auth/session')).toEqual([{ email: 'sam@skipline.test', code: '123456' }])
+    expect(api.listBodies('POST /auth/session')).toEqual([{ email: 'skipper@skipline.test', code: '123456' }])
   })
 
   it('keeps the token out of the app’s own storage', async () => {
@@ -57,7 +57,7 @@ describe('sign-in', () => {
 
   it('explains an invalid address without a request', async () => {
     const { api } = await openSignIn()
-    await requestCode('sam@')
+    await requestCode('skipper@')
     expect(screen.getByText('Enter an email address like name@example.com')).toBeOnTheScreen()
     expect(api.requests).toEqual([])
   })
@@ -178,9 +178,9 @@ describe('Account and sync', () => {
     const { api } = await renderSignedInApp({ url: '/settings' })
     api.handleRoute('PATCH /account', ({ alias }) => createAccountFixture({ alias }))
     await pressButton(/Change name/)
-    await typeText('Player name', '  Quick   Sam ')
+    await typeText('Player name', '  Quick   Skipper ')
     await submitButton('Save name')
-    expect(screen.getByText('Quick Sam')).toBeOnTheScreen()
+    expect(screen.getByText('Quick Skipper')).toBeOnTheScreen()
   })
 
   it('stays signed in when deleting the account fails', async () => {

@@ -4,7 +4,7 @@ import { createDuelFixture } from '@test/online-fixtures'
 import { flushRequests, renderSignedInApp } from '@test/online-screen-steps'
 import { allowCamera, pressButton } from '@test/workout-screen-steps'
 
-const ADA = { platform: 'gameCenter', playerId: 'T:ada', alias: 'Ada' }
+const ADA = { platform: 'gameCenter', playerId: 'T:hopper', alias: 'Hopper' }
 
 async function renderDuel(overrides = {}) {
   const duel = createDuelFixture(overrides)
@@ -33,7 +33,7 @@ describe('Duels', () => {
 
   it('lists the stored duels offline', async () => {
     await renderSignedInApp({ url: '/duels', duels: [createDuelFixture()], prepare: ({ services }) => services.networkStatus.setOnline(false) })
-    expect(screen.getByRole('button', { name: /^Ada, Your turn/ })).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: /^Hopper, Your turn/ })).toBeOnTheScreen()
   })
 
   it('explains an invite code that has been used', async () => {
@@ -47,10 +47,10 @@ describe('Duels', () => {
 
   it('creates one duel for a double tap on a friend', async () => {
     const { api } = await renderOpponentPicker('signedIn')
-    const friendRow = screen.getByRole('button', { name: 'Challenge Ada' })
+    const friendRow = screen.getByRole('button', { name: 'Challenge Hopper' })
     await act(async () => [1, 2].forEach(() => fireEvent.press(friendRow)))
     await flushRequests()
-    expect(api.listBodies('POST /duels')).toMatchObject([{ opponent: { platform: 'gameCenter', playerId: 'T:ada' } }])
+    expect(api.listBodies('POST /duels')).toMatchObject([{ opponent: { platform: 'gameCenter', playerId: 'T:hopper' } }])
   })
 
   it('explains a friends list that the player withholds', async () => {
@@ -91,8 +91,8 @@ describe('a duel’s screen', () => {
   })
 
   it.each([
-    ['won', 119, 'You beat Ada by 1 jump.'],
-    ['lost', 135, 'Ada won by 15 jumps.'],
+    ['won', 119, 'You beat Hopper by 1 jump.'],
+    ['lost', 135, 'Hopper won by 15 jumps.'],
     ['draw', 120, 'It’s a draw'],
   ])('shows the outcome %s', async (outcome, theirJumps, expectedText) => {
     await renderDuel({ state: 'complete', outcome, myJumps: 120, theirJumps, isAttemptSpent: true })

@@ -5,7 +5,7 @@ import { flushRequests, renderSignedInApp } from '@test/online-screen-steps'
 import { renderApp } from '@test/render-app'
 import { pressButton } from '@test/workout-screen-steps'
 
-const ENTRIES = ['Ada', 'Bo', 'Cy', 'Di'].map((alias, index) => ({ rank: index + 1, alias, value: 2000 - index * 100, isOwn: false }))
+const ENTRIES = ['Hopper', 'Bo', 'Cy', 'Di'].map((alias, index) => ({ rank: index + 1, alias, value: 2000 - index * 100, isOwn: false }))
 
 function renderLeaderboard(overrides = {}) {
   const leaderboard = { startDate: null, entries: ENTRIES, ownEntry: null, playerCount: 900, isMember: true, ...overrides }
@@ -38,7 +38,7 @@ describe('Leaderboards', () => {
   it('lists each player once, on the podium or beneath it', async () => {
     await renderLeaderboard()
     expect(screen.getAllByLabelText(/^Rank /).map(row => row.props['aria-label'] ?? row.props.accessibilityLabel).sort()).toEqual([
-      'Rank 1, Ada, 2,000 jumps',
+      'Rank 1, Hopper, 2,000 jumps',
       'Rank 2, Bo, 1,900 jumps',
       'Rank 3, Cy, 1,800 jumps',
       'Rank 4, Di, 1,700 jumps',
@@ -46,7 +46,7 @@ describe('Leaderboards', () => {
   })
 
   it('pins an own rank that is beyond the list', async () => {
-    await renderLeaderboard({ ownEntry: { rank: 812, alias: 'Sam', value: 200, isOwn: true } })
+    await renderLeaderboard({ ownEntry: { rank: 812, alias: 'Skipper', value: 200, isOwn: true } })
     expect(screen.getByTestId('own-rank')).toHaveTextContent(/812.*You1,500 behind #4200/)
   })
 

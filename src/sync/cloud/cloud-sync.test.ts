@@ -114,7 +114,7 @@ describe('another account on the same device', () => {
   it('needs consent before the upload', async () => {
     const device = await launchSyncingDevice()
     saveWorkout(device)
-    await switchToAccount(device, 'ada')
+    await switchToAccount(device, 'hopper')
     expect(needsUploadConsent(device.stores, device.getAccount().id)).toBe(true)
   })
 
@@ -122,7 +122,7 @@ describe('another account on the same device', () => {
     const device = await launchSyncingDevice()
     const workout = saveWorkout(device)
     await waitForSynced(device, workout)
-    await switchToAccount(device, 'ada')
+    await switchToAccount(device, 'hopper')
     await turnOnSync(device, true)
     expect(await listCloudWorkoutIds(device)).toEqual([workout.id])
   })
@@ -130,7 +130,7 @@ describe('another account on the same device', () => {
   it('receives only new workouts without consent, even when an old one was pending', async () => {
     const device = await launchSyncingDevice()
     const oldWorkout = saveWorkout(device)
-    await switchToAccount(device, 'ada')
+    await switchToAccount(device, 'hopper')
     await turnOnSync(device, false)
 
     const newWorkout = saveWorkout(device)
@@ -143,7 +143,7 @@ describe('another account on the same device', () => {
   it('is told that the purchase belongs to the first account', async () => {
     const device = await launchSyncingDevice()
     signOut(device)
-    await device.signIn('ada')
+    await device.signIn('hopper')
     await device.waitForEmptyOutbox()
     expect(device.stores.account.getState()).toMatchObject({ isPurchaseOwnedByOtherAccount: true, account: { isPro: false } })
   })

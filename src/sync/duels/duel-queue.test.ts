@@ -12,10 +12,10 @@ const RESULT_DELAY_MS = 2000
 const { server, launchDevice } = setUpOnlineDevices()
 
 async function launchChallenger() {
-  const ada = await createPlayer(server, 'ada')
+  const hopper = await createPlayer(server, 'hopper')
   const device = launchDevice()
   const accountId = await device.signIn()
-  return { ada, device, accountId, challengeAda: () => enqueueChallenge(device, accountId, { ...ada.gamePlayer, alias: 'ada' }) }
+  return { hopper, device, accountId, challengeAda: () => enqueueChallenge(device, accountId, { ...hopper.gamePlayer, alias: 'hopper' }) }
 }
 
 function getDuel({ services, stores, getAccount }) {
@@ -37,23 +37,23 @@ async function deliverResult(device) {
 
 describe('duel queue', () => {
   it('sends a challenge and its result, both made offline', async () => {
-    const { ada, device, challengeAda } = await launchChallenger()
+    const { hopper, device, challengeAda } = await launchChallenger()
     device.services.networkStatus.setOnline(false)
     putDraft(device, challengeAda(), { jumpCount: 130 })
     expect(getDuel(device)).toMatchObject({ isChallengeQueued: true, isResultQueued: true, myJumps: 130 })
 
     await deliverResult(device)
 
-    expect((await ada.send('GET', '/duels')).body.duels).toMatchObject([{ hasOpponentPlayed: true }])
+    expect((await hopper.send('GET', '/duels')).body.duels).toMatchObject([{ hasOpponentPlayed: true }])
     expect(getDuel(device)).toMatchObject({ state: 'played', isChallengeQueued: false, isResultQueued: false, myJumps: 130 })
   })
 
   it('withdraws a challenge that is still queued', async () => {
-    const { ada, device, accountId, challengeAda } = await launchChallenger()
+    const { hopper, device, accountId, challengeAda } = await launchChallenger()
     device.services.networkStatus.setOnline(false)
     enqueueAnswer(device, accountId, challengeAda(), 'decline')
     await deliverResult(device)
-    expect((await ada.send('GET', '/duels')).body.duels).toMatchObject([{ state: 'declined' }])
+    expect((await hopper.send('GET', '/duels')).body.duels).toMatchObject([{ state: 'declined' }])
   })
 
   it('spends the attempt on the server when the countdown ends', async () => {
@@ -109,14 +109,14 @@ describe('duel queue', () => {
 
 describe('notice polling', () => {
   it('raises a notification for a friend’s challenge, then acknowledges it', async () => {
-    const { ada, device, accountId } = await launchChallenger()
+    const { hopper, device, accountId } = await launchChallenger()
     await connectGameService(device, accountId)
-    await ada.send('POST', '/duels', { id: crypto.randomUUID(), opponent: device.getAccount().gamePlayers[0] })
+    await hopper.send('POST', '/duels', { id: crypto.randomUUID(), opponent: device.getAccount().gamePlayers[0] })
 
     device.services.clock.advanceBy(POLL_INTERVAL_MS)
     await waitUntil(async () => (await server.query('select * from notices where is_acknowledged')).length === 1)
 
-    expect(device.services.pushService.listCalls()).toEqual(['register()', 'send(ada challenged you)'])
-    expect(getDuel(device)).toMatchObject({ state: 'received', opponentAlias: 'ada' })
+    expect(device.services.pushService.listCalls()).toEqual(['register()', 'send(hopper challenged you)'])
+    expect(getDuel(device)).toMatchObject({ state: 'received', opponentAlias: 'hopper' })
   })
 })

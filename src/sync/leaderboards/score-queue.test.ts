@@ -79,7 +79,7 @@ describe('score queue', () => {
     signOut(device)
     device.services.networkStatus.setOnline(true)
 
-    await joinLeaderboards(device, await device.signIn('ada'))
+    await joinLeaderboards(device, await device.signIn('hopper'))
 
     expect(await listWeeklyValues()).toEqual([])
     expect([...device.stores.outbox.getState().values()].map(item => item.accountId)).toEqual([expect.not.stringMatching(device.getAccount().id)])
