@@ -11,11 +11,6 @@ export function allowCamera({ services }: { services: StandInServices }): void {
   services.poseCamera.setPermissionStatus('granted')
 }
 
-/** Also waits for what the press starts, such as a permission request. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })))
-}
-
 /** Live Workout, one second after its camera has started. `query` holds the route's parameters. */
 export async function renderLiveWorkout(query = 'source=frontCam', prepare = allowCamera) {
   const app = await renderApp({ url: `/workout/live?${query}`, prepare })

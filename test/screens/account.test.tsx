@@ -1,3 +1,4 @@
+import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
 import { enableCloudSync } from '@/sync/cloud/cloud-sync'
@@ -7,7 +8,7 @@ import { flushRequests, renderSignedInApp } from '@test/online-screen-steps'
 import { renderApp } from '@test/render-app'
 import { createScriptedApi } from '@test/scripted-api'
 import { createWorkoutFixture } from '@test/workout-fixture'
-import { allowCamera, pressButton } from '@test/workout-screen-steps'
+import { allowCamera } from '@test/workout-screen-steps'
 
 const EMPTY_SYNC_REPLY = { cursor: 0, hasMore: false, workouts: [], achievements: [], rejected: [] }
 

@@ -1,8 +1,9 @@
+import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
 import { createDuelFixture } from '@test/online-fixtures'
 import { flushRequests, renderSignedInApp } from '@test/online-screen-steps'
-import { allowCamera, pressButton } from '@test/workout-screen-steps'
+import { allowCamera } from '@test/workout-screen-steps'
 
 const ADA = { platform: 'gameCenter', playerId: 'T:hopper', alias: 'Hopper' }
 

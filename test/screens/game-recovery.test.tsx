@@ -1,8 +1,9 @@
+import { pressButton } from '@test/press-button'
 import { router } from 'expo-router'
 import { act, screen } from 'expo-router/testing-library'
 
 import { relaunchApp, renderApp } from '@test/render-app'
-import { allowCamera, pressButton } from '@test/workout-screen-steps'
+import { allowCamera } from '@test/workout-screen-steps'
 
 /** Framing and the countdown, with a margin. */
 const START_DELAY_MS = 4500

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/press-button'
 import { router } from 'expo-router'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
@@ -7,10 +8,6 @@ import { renderApp } from '@test/render-app'
 
 /** Good framing, then the 3-2-1. */
 const START_DELAY_MS = 4500
-
-async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })))
-}
 
 async function startRound(gameId = 'chase', prepare = undefined) {
   const app = await renderApp({ url: `/games/${gameId}`, prepare })

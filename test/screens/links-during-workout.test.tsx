@@ -1,7 +1,8 @@
+import { pressButton } from '@test/press-button'
 import { router } from 'expo-router'
 import { act, screen } from 'expo-router/testing-library'
 
-import { pressButton, renderLiveWorkout } from '@test/workout-screen-steps'
+import { renderLiveWorkout } from '@test/workout-screen-steps'
 
 async function openLinkDuringWorkout(href) {
   const app = await renderLiveWorkout()

@@ -1,14 +1,11 @@
+import { pressButton } from '@test/press-button'
 import { fireEvent, screen } from 'expo-router/testing-library'
 
 import { renderApp } from '@test/render-app'
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }))
-}
-
 async function renderBodyStep() {
   const app = await renderApp({ isOnboarded: false })
-  pressButton('Get started')
+  await pressButton('Get started')
   fireEvent.press(screen.getByRole('radio', { name: 'Metric (kg)' }))
   return app
 }
@@ -18,9 +15,9 @@ describe('onboarding', () => {
     const { stores } = await renderBodyStep()
 
     fireEvent.changeText(screen.getByLabelText('Body weight'), '72,5')
-    pressButton('Continue')
+    await pressButton('Continue')
     fireEvent.press(screen.getByRole('radio', { name: /Rear camera/ }))
-    pressButton('Let’s jump')
+    await pressButton('Let’s jump')
 
     expect(stores.profile.getState()).toMatchObject({ unitSystem: 'metric', weightKg: 72.5, defaultSource: 'rearCam' })
   })
@@ -28,8 +25,8 @@ describe('onboarding', () => {
   it('opens Home without a weight', async () => {
     await renderBodyStep()
 
-    pressButton('Continue')
-    pressButton('Let’s jump')
+    await pressButton('Continue')
+    await pressButton('Let’s jump')
 
     expect(await screen.findByText('No jumps yet today')).toBeOnTheScreen()
   })
@@ -38,7 +35,7 @@ describe('onboarding', () => {
     await renderBodyStep()
 
     fireEvent.changeText(screen.getByLabelText('Body weight'), '7')
-    pressButton('Continue')
+    await pressButton('Continue')
 
     expect(screen.getByText('Enter a weight from 20 to 300 kg.')).toBeOnTheScreen()
     expect(screen.getByLabelText('Body weight')).toHaveDisplayValue('7')

@@ -1,11 +1,8 @@
+import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
 import { grantPro } from '@test/grant-pro'
 import { renderApp } from '@test/render-app'
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })))
-}
 
 function renderPaywall(prepareBilling = (_billing) => {}, url = '/paywall') {
   return renderApp({ url, prepare: ({ services }) => prepareBilling(services.billing) })

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/press-button'
 import { router } from 'expo-router'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
@@ -7,10 +8,6 @@ import { renderApp } from '@test/render-app'
 import { createWorkoutFixture } from '@test/workout-fixture'
 
 const DAY_MS = 24 * 60 * 60 * 1000
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })))
-}
 
 function setSwitch(label, value) {
   return act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', value))

@@ -1,15 +1,12 @@
+import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 import { AccessibilityInfo, Modal } from 'react-native'
 
 import { renderApp } from '@test/render-app'
 import { createWorkoutFixture } from '@test/workout-fixture'
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }))
-}
-
-function typeWeight(text) {
-  pressButton(/^Weight/)
+async function typeWeight(text) {
+  await pressButton(/^Weight/)
   fireEvent.changeText(screen.getByLabelText('Body weight'), text)
 }
 
@@ -18,8 +15,8 @@ describe('Settings', () => {
     await renderApp({ url: '/settings' })
     fireEvent.press(screen.getByRole('radio', { name: 'Imperial (lb)' }))
 
-    typeWeight('233')
-    pressButton('Save')
+    await typeWeight('233')
+    await pressButton('Save')
 
     expect(screen.getByText('233 lb')).toBeOnTheScreen()
   })
@@ -27,8 +24,8 @@ describe('Settings', () => {
   it('shows the range beside an invalid weight', async () => {
     await renderApp({ url: '/settings' })
 
-    typeWeight('700')
-    pressButton('Save')
+    await typeWeight('700')
+    await pressButton('Save')
 
     expect(screen.getByText('Enter a weight from 20 to 300 kg.')).toBeOnTheScreen()
   })
@@ -36,8 +33,8 @@ describe('Settings', () => {
   it('asks before it discards a typed weight', async () => {
     await renderApp({ url: '/settings' })
 
-    typeWeight('70')
-    pressButton('Close')
+    await typeWeight('70')
+    await pressButton('Close')
 
     expect(screen.getByText('Discard this change?')).toBeOnTheScreen()
   })
@@ -45,28 +42,28 @@ describe('Settings', () => {
   it('asks within the modal of the sheet, because iOS cannot dismiss two nested modals at once', async () => {
     await renderApp({ url: '/settings' })
 
-    typeWeight('70')
-    pressButton('Close')
+    await typeWeight('70')
+    await pressButton('Close')
 
     expect(screen.UNSAFE_getAllByType(Modal).filter(modal => modal.props.visible)).toHaveLength(1)
   })
 
   it('keeps the typed weight after Keep editing', async () => {
     await renderApp({ url: '/settings' })
-    typeWeight('70')
-    pressButton('Close')
+    await typeWeight('70')
+    await pressButton('Close')
 
-    pressButton('Keep editing')
+    await pressButton('Keep editing')
 
     expect(screen.getByLabelText('Body weight')).toHaveDisplayValue('70')
   })
 
   it('closes the sheet without saving after Discard', async () => {
     const { stores } = await renderApp({ url: '/settings' })
-    typeWeight('70')
-    pressButton('Close')
+    await typeWeight('70')
+    await pressButton('Close')
 
-    pressButton('Discard')
+    await pressButton('Discard')
 
     expect(screen.queryByLabelText('Body weight')).not.toBeOnTheScreen()
     expect(stores.profile.getState().weightKg).toBeNull()
@@ -76,8 +73,8 @@ describe('Settings', () => {
     await renderApp({ url: '/settings' })
     jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear()
 
-    typeWeight('7')
-    pressButton('Save')
+    await typeWeight('7')
+    await pressButton('Save')
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a weight from 20 to 300 kg.')
   })
@@ -118,8 +115,8 @@ describe('Settings', () => {
   it('deletes all data without tombstones and returns to Onboarding', async () => {
     const { services } = await renderApp({ url: '/settings', prepare: ({ stores }) => stores.workouts.saveWorkout(createWorkoutFixture()) })
 
-    pressButton('Delete all data')
-    pressButton('Delete everything')
+    await pressButton('Delete all data')
+    await pressButton('Delete everything')
 
     expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen()
     expect(services.storage.getAllKeys().filter(key => /^(?:workout|tombstone|profile|outbox)/.test(key))).toEqual([])

@@ -1,11 +1,8 @@
+import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
 import { renderApp } from '@test/render-app'
 import { createWorkoutFixture } from '@test/workout-fixture'
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })))
-}
 
 function getPlayer() {
   return screen.getByLabelText('Demo of Skier').props.player

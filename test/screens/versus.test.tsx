@@ -1,3 +1,4 @@
+import { pressButton } from '@test/press-button'
 import { router } from 'expo-router'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
@@ -5,10 +6,6 @@ import { renderApp } from '@test/render-app'
 
 /** Framing and the countdown, with a margin. */
 const START_DELAY_MS = 4500
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })))
-}
 
 async function startRound(gameId = 'balloonParty') {
   const app = await renderApp({ url: `/versus/${gameId}`, prepare: ({ services }) => services.poseCamera.setPermissionStatus('granted') })

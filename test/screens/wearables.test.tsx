@@ -1,9 +1,10 @@
+import { pressButton } from '@test/press-button'
 import { router } from 'expo-router'
 import { act, screen } from 'expo-router/testing-library'
 
 import { relaunchApp, renderApp } from '@test/render-app'
 import { createWorkoutFixture } from '@test/workout-fixture'
-import { allowCamera, pressButton } from '@test/workout-screen-steps'
+import { allowCamera } from '@test/workout-screen-steps'
 
 function connectWearables({ services }) {
   services.earbudMotion.setPermissionStatus('granted')

@@ -1,7 +1,8 @@
+import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
 import { renderApp } from '@test/render-app'
-import { allowCamera, pressButton } from '@test/workout-screen-steps'
+import { allowCamera } from '@test/workout-screen-steps'
 
 describe('starting from Home', () => {
   it('opens Live Workout in one tap when the default source is allowed', async () => {

@@ -1,8 +1,9 @@
+import { pressButton } from '@test/press-button'
 import { screen } from 'expo-router/testing-library'
 
 import { renderApp } from '@test/render-app'
 import { createWorkoutFixture } from '@test/workout-fixture'
-import { pressButton, renderLiveWorkout } from '@test/workout-screen-steps'
+import { renderLiveWorkout } from '@test/workout-screen-steps'
 
 const DRAFT_ID = '00000000-0000-4000-8000-0000000000aa'
 

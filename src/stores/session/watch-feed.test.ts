@@ -1,3 +1,4 @@
+import { pressButton } from '@test/press-button'
 import fc from 'fast-check'
 
 import { createStandInWatch } from '@dev/stand-ins/wearables/stand-in-watch'
