@@ -69,8 +69,6 @@ export const purchaseRequestSchema = z.object({
 })
 
 export type Account = z.infer<typeof accountSchema>
-export type SignInCodeRequest = z.infer<typeof signInCodeRequestSchema>
 export type SessionRequest = z.infer<typeof sessionRequestSchema>
 export type SessionResponse = z.infer<typeof sessionResponseSchema>
-export type AccountUpdate = z.infer<typeof accountUpdateSchema>
 export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>

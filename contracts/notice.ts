@@ -25,4 +25,3 @@ export const noticeRequestSchema = z.object({ kind: z.literal('duelReminder'), d
 
 export type NoticeKind = typeof NOTICE_KINDS[number]
 export type Notice = z.infer<typeof noticeSchema>
-export type NoticeRequest = z.infer<typeof noticeRequestSchema>

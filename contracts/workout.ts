@@ -84,5 +84,4 @@ export type JumpSource = typeof JUMP_SOURCES[number]
 export type IntervalConfig = z.infer<typeof intervalConfigSchema>
 export type GameResult = z.infer<typeof gameResultSchema>
 export type WorkoutData = z.infer<typeof workoutDataSchema>
-export type WorkoutTombstone = z.infer<typeof workoutTombstoneSchema>
 export type WorkoutRecord = z.infer<typeof workoutRecordSchema>

@@ -14,7 +14,7 @@ import type { Workout } from '@/domain/workout'
 export const RIG_TODAY = '2027-01-11'
 
 /** The real stores with the unlocking task running, late on `RIG_TODAY`. */
-export function createAchievementRig(storage = createMemoryStorage()) {
+export function createAchievementFixture(storage = createMemoryStorage()) {
   const clock = createManualClock(Date.parse(`${RIG_TODAY}T22:00:00`))
   const stores = createAppStores({ clock, createId: () => crypto.randomUUID(), storage })
   const stop = startAchievementUnlocking({ services: { clock }, stores })

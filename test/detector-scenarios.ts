@@ -4,7 +4,7 @@ import { createSyntheticJumper } from '@dev/synthetic-jumper/synthetic-jumper'
 import { mapLandmarks } from './pose-transforms'
 
 import type { CameraDetectorMode } from '@/counting/camera-detector'
-import type { DetectedJump } from '@/counting/jump-event'
+import type { JumpEvent } from '@/counting/jump-event'
 import type { PoseFrame } from '@/counting/pose-frame'
 import type { Activity } from '@dev/synthetic-jumper/activity'
 import type { MovementName } from '@dev/synthetic-jumper/movements'
@@ -14,7 +14,7 @@ export interface RecordingOptions extends SyntheticJumperOptions {
   framesPerSec?: number
 }
 
-export interface ReportedJump extends DetectedJump {
+export interface ReportedJump extends JumpEvent {
   /** Time from the apex to the frame that reported the jump. */
   latencyMs: number
 }

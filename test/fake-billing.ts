@@ -88,7 +88,7 @@ export function createFakeBilling(options: FakeBillingOptions) {
   let purchaseOutcome: FakePurchaseOutcome = 'complete'
   let manageCount = 0
 
-  async function connect(): Promise<void> {
+  async function connectToStore(): Promise<void> {
     if (availability === 'stalled')
       await new Promise<void>(resolve => stalledCalls.push(resolve))
     if (availability === 'unavailable' || !options.networkStatus.isOnline())
@@ -96,13 +96,13 @@ export function createFakeBilling(options: FakeBillingOptions) {
   }
 
   async function getPurchase(): Promise<ProPurchase | null> {
-    await connect()
+    await connectToStore()
     const subscription = account.getSubscription()
     return subscription && toProPurchase(subscription)
   }
 
   async function buy(): Promise<PurchaseResult> {
-    await connect()
+    await connectToStore()
     if (purchaseOutcome === 'fail')
       throw new Error('The fake store declined the payment')
     if (purchaseOutcome === 'complete')
@@ -118,11 +118,11 @@ export function createFakeBilling(options: FakeBillingOptions) {
     restore: async () => ({ status: 'completed', purchase: await getPurchase() }),
     isPro: async () => isPurchaseActive(await getPurchase(), options.clock.getWallTimeMs()),
     async getProduct() {
-      await connect()
+      await connectToStore()
       return { displayPrice: FAKE_DISPLAY_PRICE }
     },
     async manageSubscription() {
-      await connect()
+      await connectToStore()
       manageCount += 1
     },
   }

@@ -20,7 +20,7 @@ export interface CameraRigOptions {
 const FRAME_INTERVAL_MS = 1000 / 30
 
 /** Films generated people through the phone's frame callback. `react-native-worklets` must be mocked. */
-export function createCameraRig({ people, playerCount = 1, platform = 'ios', wrapCallback = onFrame => onFrame, ...sensor }: CameraRigOptions) {
+export function createCameraFixture({ people, playerCount = 1, platform = 'ios', wrapCallback = onFrame => onFrame, ...sensor }: CameraRigOptions) {
   const engine = createFakePoseEngine()
   const samples: CameraSample[] = []
   const errorMessages: string[] = []

@@ -20,29 +20,29 @@ function isObject(value: unknown): value is object {
  * `hostCaptures` names the captures that are native objects or are called through `scheduleOnRN`.
  */
 export function findNonWorkletCaptures(root: unknown, hostCaptures: string[]): string[] {
-  function visit(value: unknown, path: string[]): string[] {
+  function visitValue(value: unknown, path: string[]): string[] {
     const children = isWorklet(value) ? value.__closure : value
     if (!isObject(children))
       return typeof value === 'function' || value === undefined ? [path.join('.')] : []
     return Object.entries(children)
       .filter(([name]) => !hostCaptures.includes(name))
-      .flatMap(([name, child]) => visit(child, [...path, name]))
+      .flatMap(([name, child]) => visitValue(child, [...path, name]))
   }
-  return visit(root, [])
+  return visitValue(root, [])
 }
 
 /** Rebuilds `worklet` outside its module, as react-native-worklets does on the camera thread. */
 export function copyToWorkletRuntime<Type>(worklet: Type, hostCaptures: string[]): Type {
-  function copy(value: unknown): unknown {
+  function copyValue(value: unknown): unknown {
     if (isWorklet(value))
-      return runInNewContext(`(${value.__initData.code})`).bind({ __closure: copy(value.__closure) })
+      return runInNewContext(`(${value.__initData.code})`).bind({ __closure: copyValue(value.__closure) })
     if (typeof value === 'function')
       throw new TypeError(`${value.name} is captured by a worklet but has no 'worklet' directive`)
     if (Array.isArray(value))
-      return value.map(copy)
+      return value.map(copyValue)
     return isObject(value)
-      ? Object.fromEntries(Object.entries(value).map(([name, child]) => [name, hostCaptures.includes(name) ? child : copy(child)]))
+      ? Object.fromEntries(Object.entries(value).map(([name, child]) => [name, hostCaptures.includes(name) ? child : copyValue(child)]))
       : value
   }
-  return copy(worklet) as Type
+  return copyValue(worklet) as Type
 }

@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library'
-
 import { renderApp } from './render-app'
 
 import type { StandInServices } from '@dev/stand-ins/stand-in-services'

@@ -4,7 +4,7 @@ import { completeFreeJump, getLiveCount, launchWithCamera, performJumps, saveWor
 
 const INTERVAL_CONFIG = { workSec: 20, restSec: 10, rounds: 3 }
 
-async function walk(app, movement) {
+async function performWalk(app, movement) {
   await app.page.evaluate(value => window.skipline.services.poseCamera.perform({ movement: value, repetitionCount: 4 }), movement)
   await app.advanceClock(3500)
 }
@@ -95,11 +95,11 @@ test('a saved workout is still there after a relaunch, and is not offered again'
 test('fault 1: walking away, walking back and picking up the phone add no jumps', async ({ app, page }) => {
   await launchWithCamera(app)
   await startFreeJump(app)
-  await walk(app, 'walkToward')
+  await performWalk(app, 'walkToward')
 
-  await walk(app, 'walkAway')
+  await performWalk(app, 'walkAway')
   await performJumps(app, 20)
-  await walk(app, 'walkToward')
+  await performWalk(app, 'walkToward')
   await setPhonePlacement(app, 'carried')
   // A swinging phone moves the whole body up and down in the picture, as a jump does.
   await performJumps(app, 3)

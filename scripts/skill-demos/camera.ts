@@ -26,12 +26,12 @@ export function createCamera({ yawDeg, fieldHeight = DEFAULT_FIELD_HEIGHT }: Cam
   const right: Vector = [Math.cos(yaw), 0, -Math.sin(yaw)]
   const backward: Vector = [Math.sin(yaw) * Math.cos(PITCH), Math.sin(PITCH), Math.cos(yaw) * Math.cos(PITCH)]
   const up = computeCrossProduct(backward, right)
-  const rotate = (direction: Vector): Vector => [computeDotProduct(direction, right), computeDotProduct(direction, up), computeDotProduct(direction, backward)]
+  const rotateDirection = (direction: Vector): Vector => [computeDotProduct(direction, right), computeDotProduct(direction, up), computeDotProduct(direction, backward)]
 
   return {
-    rotate,
+    rotate: rotateDirection,
     project: (point) => {
-      const [x, y, z] = rotate(subtractVectors(point, target))
+      const [x, y, z] = rotateDirection(subtractVectors(point, target))
       const scale = DISTANCE / (DISTANCE - z) / fieldHeight
       return [0.5 + x * scale, 0.5 - y * scale, z]
     },

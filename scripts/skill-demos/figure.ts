@@ -98,24 +98,24 @@ function createArm(arm: Skeleton['arms'][number]): Surface[] {
 }
 
 function createHead(skeleton: Skeleton): Surface[] {
-  const locate = (x: number, y: number, z: number): Vector => locateOnSpine(skeleton, [x, y, z])
+  const locatePoint = (x: number, y: number, z: number): Vector => locateOnSpine(skeleton, [x, y, z])
   const swing = skeleton.delayedRise
   const ponytail = createFractions(20).map(t => addVectors(
-    locate(0, 0.745, -0.085),
+    locatePoint(0, 0.745, -0.085),
     [0.09 * t * t, 0.1 * t - 0.3 * t * t + 0.8 * swing * t * t, -0.17 * t + 0.08 * t * t - 0.5 * swing * t * t],
   ))
-  const smile = createFractions(8).map(t => locate(0.042 * (t - 0.5), 0.614 - 0.008 * Math.sin(Math.PI * t), 0.1 + 0.004 * Math.sin(Math.PI * t)))
+  const smile = createFractions(8).map(t => locatePoint(0.042 * (t - 0.5), 0.614 - 0.008 * Math.sin(Math.PI * t), 0.1 + 0.004 * Math.sin(Math.PI * t)))
   return [
     loftAlongSpine(skeleton, HEAD_PROFILE, COLOURS.skin),
     loftAlongSpine(skeleton, HEADBAND_PROFILE, COLOURS.white),
-    createEllipsoid(locate(0, 0.718, 0), [0.088, 0.084, 0.104], COLOURS.hair),
-    createEllipsoid(locate(0, 0.676, -0.018), [0.089, 0.088, 0.084], COLOURS.hair),
+    createEllipsoid(locatePoint(0, 0.718, 0), [0.088, 0.084, 0.104], COLOURS.hair),
+    createEllipsoid(locatePoint(0, 0.676, -0.018), [0.089, 0.088, 0.084], COLOURS.hair),
     createTube(ponytail, t => sampleProfile(PONYTAIL_PROFILE, t)[0], COLOURS.hair),
-    createEllipsoid(locate(0, 0.645, 0.104), [0.011, 0.016, 0.014], COLOURS.skin),
+    createEllipsoid(locatePoint(0, 0.645, 0.104), [0.011, 0.016, 0.014], COLOURS.skin),
     createTube(smile, () => 0.0032, COLOURS.lips, 8),
     ...[1, -1].flatMap(side => [
-      createEllipsoid(locate(side * 0.031, 0.669, 0.097), [0.0075, 0.0095, 0.006], COLOURS.hair),
-      createEllipsoid(locate(side * 0.08, 0.657, 0.018), [0.009, 0.021, 0.014], COLOURS.skin),
+      createEllipsoid(locatePoint(side * 0.031, 0.669, 0.097), [0.0075, 0.0095, 0.006], COLOURS.hair),
+      createEllipsoid(locatePoint(side * 0.08, 0.657, 0.018), [0.009, 0.021, 0.014], COLOURS.skin),
     ]),
   ]
 }

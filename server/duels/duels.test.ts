@@ -5,7 +5,7 @@ import { createPlayer, HOUR_MS, setUpServer } from '@test/server/test-server'
 const server = setUpServer()
 let challenger, opponent, outsider, id
 
-const challenge = (gamePlayer = opponent.gamePlayer) => challenger.send('POST', '/duels', { id, opponent: gamePlayer })
+const sendChallenge = (gamePlayer = opponent.gamePlayer) => challenger.send('POST', '/duels', { id, opponent: gamePlayer })
 const listDuels = async player => (await player.send('GET', '/duels')).body.duels
 const sendAction = (player, action, body = undefined) => player.send('POST', `/duels/${id}/${action}`, body)
 const sendResult = (player, jumps, attemptId = randomUUID()) => sendAction(player, 'result', { attemptId, jumps })
@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 describe('challenging a friend', () => {
   it('lists the duel for its two players only', async () => {
-    await challenge()
+    await sendChallenge()
     expect(await Promise.all([challenger, opponent, outsider].map(listDuels))).toMatchObject([
       [{ id, state: 'sent', opponentAlias: 'opponent', inviteCode: null, expiresAt: '2027-01-15T12:00:00.000Z' }],
       [{ id, state: 'received', opponentAlias: 'challenger' }],
@@ -27,27 +27,27 @@ describe('challenging a friend', () => {
   })
 
   it('creates one duel from concurrent retries', async () => {
-    const replies = await Promise.all([challenge(), challenge(), challenge()])
+    const replies = await Promise.all([sendChallenge(), sendChallenge(), sendChallenge()])
     expect([replies.map(reply => reply.status), (await listDuels(opponent)).length]).toEqual([[200, 200, 200], 1])
   })
 
   it('does not extend the duel on a later retry', async () => {
-    const { body } = await challenge()
+    const { body } = await sendChallenge()
     server.advanceTime(HOUR_MS)
-    expect((await challenge()).body).toEqual(body)
+    expect((await sendChallenge()).body).toEqual(body)
   })
 
   it('refuses the id of another challenger\'s duel', async () => {
-    await challenge()
+    await sendChallenge()
     expect((await outsider.send('POST', '/duels', { id, opponent: null })).body.code).toBe('duel_id_conflict')
   })
 
   it('refuses a player without an account', async () => {
-    expect((await challenge({ platform: 'gameCenter', playerId: 'T:unknown' })).body.code).toBe('player_not_found')
+    expect((await sendChallenge({ platform: 'gameCenter', playerId: 'T:unknown' })).body.code).toBe('player_not_found')
   })
 
   it('refuses the challenger\'s own player', async () => {
-    expect((await challenge(challenger.gamePlayer)).body.code).toBe('duel_with_self')
+    expect((await sendChallenge(challenger.gamePlayer)).body.code).toBe('duel_with_self')
   })
 })
 
@@ -55,7 +55,7 @@ describe('an invite', () => {
   let inviteCode
 
   beforeEach(async () => {
-    inviteCode = (await challenge(null)).body.inviteCode
+    inviteCode = (await sendChallenge(null)).body.inviteCode
   })
 
   it('makes whoever uses it the opponent', async () => {
@@ -98,7 +98,7 @@ describe('an invite', () => {
 })
 
 describe('an open duel', () => {
-  beforeEach(() => challenge())
+  beforeEach(() => sendChallenge())
 
   it('is accepted by the opponent', async () => {
     await sendAction(opponent, 'accept')

@@ -5,7 +5,7 @@ import { createPlayer, HOUR_MS, setUpServer } from '@test/server/test-server'
 const server = setUpServer()
 let challenger, opponent, duelId
 
-const challenge = () => challenger.send('POST', '/duels', { id: duelId, opponent: opponent.gamePlayer })
+const sendChallenge = () => challenger.send('POST', '/duels', { id: duelId, opponent: opponent.gamePlayer })
 const listNotices = async player => (await player.send('GET', '/notices')).body.notices
 const listKinds = async player => (await listNotices(player)).map(notice => notice.kind)
 const sendResult = player => player.send('POST', `/duels/${duelId}/result`, { attemptId: randomUUID(), jumps: 100 })
@@ -19,7 +19,7 @@ beforeEach(async () => {
   challenger = await createPlayer(server, 'challenger')
   opponent = await createPlayer(server, 'opponent')
   duelId = randomUUID()
-  await challenge()
+  await sendChallenge()
 })
 
 it('tells only the opponent of a challenge', async () => {
@@ -28,7 +28,7 @@ it('tells only the opponent of a challenge', async () => {
 
 it('does not repeat an acknowledged notice when the challenge is retried', async () => {
   await acknowledgeNotices(opponent)
-  await challenge()
+  await sendChallenge()
   expect(await listKinds(opponent)).toEqual([])
 })
 

@@ -26,14 +26,14 @@ const createWorkouts = (count, overrides = {}) => Array.from({ length: count }, 
 
 describe.each([['the real server', createRealAccount], ['the in-memory stand-in', createInMemorySyncServer]])('%s', (_name, createAccount) => {
   let account
-  const sync = (request = {}) => account.sync({ ...EMPTY_SYNC_REQUEST, ...request })
-  const push = (...workouts) => sync({ workouts })
+  const sendSync = (request = {}) => account.sync({ ...EMPTY_SYNC_REQUEST, ...request })
+  const pushWorkouts = (...workouts) => sendSync({ workouts })
 
   /** Pushes each record in a request of its own, and returns what a new device receives. */
   async function resolveConflict(...records) {
     for (const record of records)
-      await push(record)
-    return (await sync()).workouts
+      await pushWorkouts(record)
+    return (await sendSync()).workouts
   }
 
   beforeEach(async () => {
@@ -46,21 +46,21 @@ describe.each([['the real server', createRealAccount], ['the in-memory stand-in'
   })
 
   it('does not send a request\'s own records back', async () => {
-    const reply = await push(createWorkoutData())
-    expect([reply.workouts, (await sync({ cursor: reply.cursor })).workouts]).toEqual([[], []])
+    const reply = await pushWorkouts(createWorkoutData())
+    expect([reply.workouts, (await sendSync({ cursor: reply.cursor })).workouts]).toEqual([[], []])
   })
 
   it('delivers a change with an old updatedAt after the cursor', async () => {
-    const { cursor } = await push(createWorkoutData({ updatedAt: LATER }))
+    const { cursor } = await pushWorkouts(createWorkoutData({ updatedAt: LATER }))
     const workout = createWorkoutData({ updatedAt: EARLIER })
-    await push(workout)
-    expect((await sync({ cursor })).workouts).toEqual([workout])
+    await pushWorkouts(workout)
+    expect((await sendSync({ cursor })).workouts).toEqual([workout])
   })
 
   it('does not advance the cursor for a retried push', async () => {
     const workout = createWorkoutData()
-    const { cursor } = await push(workout)
-    expect((await push(workout)).cursor).toBe(cursor)
+    const { cursor } = await pushWorkouts(workout)
+    expect((await pushWorkouts(workout)).cursor).toBe(cursor)
   })
 
   describe.each([['in order', records => records], ['in reverse', records => records.toReversed()]])('with versions that arrive %s', (_order, orderRecords) => {
@@ -86,73 +86,73 @@ describe.each([['the real server', createRealAccount], ['the in-memory stand-in'
     })
 
     it('resolves two versions within one request', async () => {
-      await push(...orderRecords([workout, createTombstone(workout.id, LATER)]))
-      expect((await sync()).workouts).toEqual([createTombstone(workout.id, LATER)])
+      await pushWorkouts(...orderRecords([workout, createTombstone(workout.id, LATER)]))
+      expect((await sendSync()).workouts).toEqual([createTombstone(workout.id, LATER)])
     })
 
     it('keeps the earliest unlock date', async () => {
       for (const unlockedAt of orderRecords([EARLIER, LATER]))
-        await sync({ achievements: [{ id: 'first-jump', unlockedAt }] })
-      expect((await sync()).achievements).toEqual([{ id: 'first-jump', unlockedAt: EARLIER }])
+        await sendSync({ achievements: [{ id: 'first-jump', unlockedAt }] })
+      expect((await sendSync()).achievements).toEqual([{ id: 'first-jump', unlockedAt: EARLIER }])
     })
   })
 
   it('fault 18: keeps a deletion when a device that was offline pushes the workout again', async () => {
     const workout = createWorkoutData({ updatedAt: EARLIER })
-    const { cursor } = await push(workout)
-    await push(createTombstone(workout.id, LATER))
-    expect((await sync({ cursor, workouts: [workout] })).workouts).toEqual([createTombstone(workout.id, LATER)])
+    const { cursor } = await pushWorkouts(workout)
+    await pushWorkouts(createTombstone(workout.id, LATER))
+    expect((await sendSync({ cursor, workouts: [workout] })).workouts).toEqual([createTombstone(workout.id, LATER)])
   })
 
   it('reports an invalid record and stores the rest', async () => {
     const workout = createWorkoutData()
-    const { rejected } = await sync({ workouts: [{ ...createWorkoutData(), jumps: -1 }, workout, null], achievements: [{ id: 'first-jump' }] })
+    const { rejected } = await sendSync({ workouts: [{ ...createWorkoutData(), jumps: -1 }, workout, null], achievements: [{ id: 'first-jump' }] })
     expect(rejected).toMatchObject([
       { kind: 'workout', index: 0, field: 'jumps' },
       { kind: 'workout', index: 2, field: null },
       { kind: 'achievement', index: 0, field: 'unlockedAt' },
     ])
-    expect((await sync()).workouts).toEqual([workout])
+    expect((await sendSync()).workouts).toEqual([workout])
   })
 
   it('refuses more records than the limit', async () => {
-    await expect(push(...createWorkouts(SYNC_LIMITS.maxRecordCount + 1))).rejects.toMatchObject({ code: 'invalid_request', field: 'workouts' })
+    await expect(pushWorkouts(...createWorkouts(SYNC_LIMITS.maxRecordCount + 1))).rejects.toMatchObject({ code: 'invalid_request', field: 'workouts' })
   })
 
   it('pages by record count', async () => {
-    await push(...createWorkouts(SYNC_LIMITS.maxRecordCount))
-    await push(...createWorkouts(5))
-    const first = await sync()
-    const second = await sync({ cursor: first.cursor })
+    await pushWorkouts(...createWorkouts(SYNC_LIMITS.maxRecordCount))
+    await pushWorkouts(...createWorkouts(5))
+    const first = await sendSync()
+    const second = await sendSync({ cursor: first.cursor })
     expect([first, second].map(page => [page.workouts.length, page.hasMore])).toEqual([[200, true], [5, false]])
   })
 
   it('pages by size', async () => {
-    await push(...createWorkouts(4, { streakLengths: Array.from({ length: 86_400 }).fill(100_000) }))
-    const first = await sync()
-    const second = await sync({ cursor: first.cursor })
+    await pushWorkouts(...createWorkouts(4, { streakLengths: Array.from({ length: 86_400 }).fill(100_000) }))
+    const first = await sendSync()
+    const second = await sendSync({ cursor: first.cursor })
     expect([first, second].map(page => [page.workouts.length, page.hasMore])).toEqual([[3, true], [1, false]])
   })
 
   it('starts again from a cursor that it never issued', async () => {
-    await push(createWorkoutData())
-    expect((await sync({ cursor: Number.MAX_SAFE_INTEGER })).workouts).toHaveLength(1)
+    await pushWorkouts(createWorkoutData())
+    expect((await sendSync({ cursor: Number.MAX_SAFE_INTEGER })).workouts).toHaveLength(1)
   })
 
   it('stores nothing without Pro, and keeps what it has', async () => {
     const workout = createWorkoutData()
-    await push(workout)
+    await pushWorkouts(workout)
     await account.setPro(false)
-    await expect(push(createTombstone(workout.id, LATER))).rejects.toMatchObject({ code: 'pro_required' })
+    await expect(pushWorkouts(createTombstone(workout.id, LATER))).rejects.toMatchObject({ code: 'pro_required' })
     await account.setPro(true)
-    expect((await sync()).workouts).toEqual([workout])
+    expect((await sendSync()).workouts).toEqual([workout])
   })
 
   it('keeps accounts apart when they use the same workout id', async () => {
     const workout = createWorkoutData()
-    await push(workout)
+    await pushWorkouts(workout)
     const otherReply = await (await createAccount()).sync({ ...EMPTY_SYNC_REQUEST, workouts: [createTombstone(workout.id, LATER)] })
-    expect([otherReply.workouts, (await sync()).workouts]).toEqual([[], [workout]])
+    expect([otherReply.workouts, (await sendSync()).workouts]).toEqual([[], [workout]])
   })
 
   describe('with three devices', () => {
@@ -181,7 +181,7 @@ describe.each([['the real server', createRealAccount], ['the in-memory stand-in'
     }
 
     async function syncDevice(device, isReplyLost = false) {
-      const reply = await sync({ cursor: device.cursor, workouts: device.pending })
+      const reply = await sendSync({ cursor: device.cursor, workouts: device.pending })
       if (isReplyLost)
         return
       reply.workouts.forEach(record => mergeRecord(device.records, record))

@@ -9,7 +9,7 @@ import type { ApexFinderState, Rise } from './detector/apex-finder'
 import type { BodySample } from './detector/body-sample'
 import type { JumpRunState } from './detector/jump-run'
 import type { StepFinderState } from './detector/step-finder'
-import type { DetectedJump } from './jump-event'
+import type { JumpEvent } from './jump-event'
 import type { PoseFrame } from './pose-frame'
 
 /** `game` also counts a single low hop, so that no input is lost or late. */
@@ -56,12 +56,12 @@ function isContinuous(previous: BodySample, sample: BodySample): boolean {
   return sample.timestampMs - previous.timestampMs <= MAX_FRAME_INTERVAL_MS && displacement <= MAX_FRAME_DISPLACEMENT
 }
 
-function detectTrunkJumps({ run, mode }: CameraDetectorState, track: Track, sample: BodySample): DetectedJump[] {
+function detectTrunkJumps({ run, mode }: CameraDetectorState, track: Track, sample: BodySample): JumpEvent[] {
   'worklet'
   const rise = stepApexFinder(track.apexFinder, sample, isRunActive(run, sample.timestampMs) ? run.trunkRise : 0)
   if (rise)
     track.unmeasuredRises.push(rise)
-  const jumps: DetectedJump[] = []
+  const jumps: JumpEvent[] = []
   while (track.unmeasuredRises.length > 0 && sample.timestampMs - track.unmeasuredRises[0].apex.timestampMs >= APEX_HALF_WINDOW_MS) {
     const lift = measureLift(track.history, track.unmeasuredRises.shift()!)
     if (isHop(lift, isRunActive(run, lift.timestampMs)))
@@ -72,7 +72,7 @@ function detectTrunkJumps({ run, mode }: CameraDetectorState, track: Track, samp
   return jumps
 }
 
-function detectRunningSteps(run: JumpRunState, track: Track, previous: BodySample, sample: BodySample): DetectedJump[] {
+function detectRunningSteps(run: JumpRunState, track: Track, previous: BodySample, sample: BodySample): JumpEvent[] {
   'worklet'
   const steps = findRunningSteps(track.stepFinder, previous, sample).map(timestampMs => ({ timestampMs, trunkRise: 0, acceleration: 0 }))
   return steps.length > 0 ? countRunHops(run, steps) : []
@@ -82,7 +82,7 @@ function detectRunningSteps(run: JumpRunState, track: Track, previous: BodySampl
  * Advances `state` by one frame and returns the jumps that the frame confirms, oldest first.
  * A frame without a usable pose, or whose timestamp does not advance, is ignored.
  */
-export function stepCameraDetector(state: CameraDetectorState, frame: PoseFrame): DetectedJump[] {
+export function stepCameraDetector(state: CameraDetectorState, frame: PoseFrame): JumpEvent[] {
   'worklet'
   const { track } = state
   const previous = track?.history[track.history.length - 1]

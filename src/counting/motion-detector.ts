@@ -1,5 +1,5 @@
 // targets/watch/MotionDetector.swift is the same algorithm. Change the two together.
-import type { DetectedJump } from './jump-event'
+import type { JumpEvent } from './jump-event'
 
 /** Vertical acceleration, gravity included. */
 export const PEAK_THRESHOLD_G = 1.8
@@ -34,7 +34,7 @@ export function computeVerticalAccelerationG({ gravity, userAcceleration }: Moti
   return 1 + userAcceleration.x * gravity.x + userAcceleration.y * gravity.y + userAcceleration.z * gravity.z
 }
 
-function closePeak(detector: MotionDetector): DetectedJump | null {
+function closePeak(detector: MotionDetector): JumpEvent | null {
   const { peak } = detector
   detector.peak = null
   if (peak === null || peak.timeMs - detector.previousJumpMs < MIN_PEAK_INTERVAL_MS)
@@ -44,7 +44,7 @@ function closePeak(detector: MotionDetector): DetectedJump | null {
 }
 
 /** Changes `detector` in place. A peak is reported once the signal has fallen below the threshold, or after a gap in the samples. */
-export function stepMotionDetector(detector: MotionDetector, sample: MotionSample): DetectedJump | null {
+export function stepMotionDetector(detector: MotionDetector, sample: MotionSample): JumpEvent | null {
   const accelerationG = computeVerticalAccelerationG(sample)
   const isAboveThreshold = accelerationG > PEAK_THRESHOLD_G
   const isAfterGap = sample.timestampMs - detector.previousSampleMs >= MIN_PEAK_INTERVAL_MS

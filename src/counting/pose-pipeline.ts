@@ -1,7 +1,7 @@
 import { createCameraDetector, stepCameraDetector } from './camera-detector'
 import { confirmPlayer, createPoseTracker, stepPoseTracker } from './pose-tracker'
 
-import type { DetectedJump } from './jump-event'
+import type { JumpEvent } from './jump-event'
 import type { Crop } from './pose-crop'
 import type { PoseModelOutput } from './pose-decoder'
 import type { PoseFrame } from './pose-frame'
@@ -16,7 +16,7 @@ export interface PosePipelineOptions {
 export interface PlayerSample {
   pose: PoseFrame
   /** Jumps that this frame confirmed. */
-  jumps: DetectedJump[]
+  jumps: JumpEvent[]
 }
 
 interface PlayerPipeline {
@@ -62,7 +62,7 @@ export function planCrops(pipeline: PosePipeline, aspectRatio: number): Crop[] {
 export function stepPosePipeline(pipeline: PosePipeline, outputs: PoseModelOutput[], timestampMs: number): PlayerSample[] {
   'worklet'
   return pipeline.players.map((player, index) => {
-    const jumps: DetectedJump[] = []
+    const jumps: JumpEvent[] = []
     player.settledPoses = stepPoseTracker(player.tracker, outputs[index], timestampMs)
     for (const pose of player.settledPoses) {
       jumps.push(...stepCameraDetector(player.detector, pose))

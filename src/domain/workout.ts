@@ -14,7 +14,6 @@ export const deletedWorkoutSchema = workoutTombstoneSchema.extend({
   cloudState: cloudStateSchema,
 })
 
-export type CloudState = z.infer<typeof cloudStateSchema>
 export type Workout = z.infer<typeof workoutSchema>
 export type DeletedWorkout = z.infer<typeof deletedWorkoutSchema>
 

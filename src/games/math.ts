@@ -19,7 +19,7 @@ export function computeProgress(value: number, start: number, end: number): numb
 }
 
 /** The remainder with the sign of `divisor`, for positions that wrap around. */
-export function wrap(value: number, divisor: number): number {
+export function computeModulo(value: number, divisor: number): number {
   return ((value % divisor) + divisor) % divisor
 }
 

@@ -30,10 +30,10 @@ export function useProProduct(): { productState: ProProductState, retry: () => v
     }
   }, [billing, clock, isOnline, retryCount])
 
-  function retry(): void {
+  function reloadProduct(): void {
     setProductState({ status: 'loading' })
     setRetryCount(retryCount + 1)
   }
 
-  return { productState, retry }
+  return { productState, retry: reloadProduct }
 }

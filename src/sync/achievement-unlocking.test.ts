@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { addLocalDays } from '@/domain/local-date'
-import { createAchievementRig, createDailyWorkouts, RIG_TODAY } from '@test/achievement-rig'
+import { createAchievementFixture, createDailyWorkouts, RIG_TODAY } from '@test/achievement-fixture'
 import { createWorkoutFixture } from '@test/workout-fixture'
 
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 40 }
@@ -16,14 +16,14 @@ const workoutsArbitrary = fc.uniqueArray(
 }))
 
 function collectUnlocks(batches) {
-  const { stores } = createAchievementRig()
+  const { stores } = createAchievementFixture()
   batches.forEach(batch => stores.workouts.putRecords(batch, 'sync'))
   return Object.fromEntries(stores.achievements.getState())
 }
 
 describe('achievement unlocking', () => {
   it('dates an unlock at the end of its workout', () => {
-    const { stores, getUnlockedAt } = createAchievementRig()
+    const { stores, getUnlockedAt } = createAchievementFixture()
 
     stores.workouts.saveWorkout(createWorkoutFixture({ source: 'watch', localDate: '2027-01-08', durationSec: 90 }))
 
@@ -31,7 +31,7 @@ describe('achievement unlocking', () => {
   })
 
   it('dates a total in a synced batch at the workout that reached it', () => {
-    const { stores, getUnlockedAt } = createAchievementRig()
+    const { stores, getUnlockedAt } = createAchievementFixture()
 
     stores.workouts.putRecords(createDailyWorkouts(20, RIG_TODAY, { jumps: 100 }), 'sync')
 
@@ -39,7 +39,7 @@ describe('achievement unlocking', () => {
   })
 
   it('moves an unlock to an earlier workout that arrives later', () => {
-    const { stores, getUnlockedAt } = createAchievementRig()
+    const { stores, getUnlockedAt } = createAchievementFixture()
     stores.workouts.saveWorkout(createWorkoutFixture())
 
     stores.workouts.putRecords([createWorkoutFixture({ localDate: '2025-06-01' })], 'sync')
@@ -48,7 +48,7 @@ describe('achievement unlocking', () => {
   })
 
   it('dates a run that a late workout completes at its last day', () => {
-    const { stores, getUnlockedAt } = createAchievementRig()
+    const { stores, getUnlockedAt } = createAchievementFixture()
     const [firstWorkout, middleWorkout, lastWorkout] = createDailyWorkouts(3)
     stores.workouts.putRecords([firstWorkout, lastWorkout], 'device')
 
@@ -58,25 +58,25 @@ describe('achievement unlocking', () => {
   })
 
   it('keeps an unlock across the deletion of its workout and a relaunch', () => {
-    const { stores, storage } = createAchievementRig()
+    const { stores, storage } = createAchievementFixture()
     const workout = createWorkoutFixture()
     stores.workouts.saveWorkout(workout)
 
     stores.workouts.deleteWorkout(workout.id)
 
-    expect(createAchievementRig(storage).getUnlockedAt('first-workout')).toBeDefined()
+    expect(createAchievementFixture(storage).getUnlockedAt('first-workout')).toBeDefined()
   })
 
   it.each(['first-workout', 'day-run-3'])('unlocks %s at launch after a kill that followed the save', (id) => {
-    const { stores, storage, stop } = createAchievementRig()
+    const { stores, storage, stop } = createAchievementFixture()
     stop()
     stores.workouts.putRecords(createDailyWorkouts(3), 'device')
 
-    expect(createAchievementRig(storage).getUnlockedAt(id)).toBeDefined()
+    expect(createAchievementFixture(storage).getUnlockedAt(id)).toBeDefined()
   })
 
   it('does not fail the save when an unlock cannot be written', () => {
-    const { stores, storage } = createAchievementRig()
+    const { stores, storage } = createAchievementFixture()
     const { set } = storage
     const warn = jest.spyOn(console, 'warn').mockImplementation()
     storage.set = (key, value) => {
@@ -102,14 +102,14 @@ describe('achievement unlocking', () => {
 
 describe('achievement preview', () => {
   it('unlocks nothing', () => {
-    const { stores, listNewIds } = createAchievementRig()
+    const { stores, listNewIds } = createAchievementFixture()
 
     expect(listNewIds(createWorkoutFixture({ jumps: 60 }))).toEqual(['first-workout', 'streak-50'])
     expect(stores.achievements.getState().size).toBe(0)
   })
 
   it('lists the same achievements after the save', () => {
-    const { stores, listNewIds } = createAchievementRig()
+    const { stores, listNewIds } = createAchievementFixture()
     stores.workouts.saveWorkout(createWorkoutFixture({ localDate: '2027-01-10', jumps: 60 }))
     const workout = createWorkoutFixture({ jumps: 100 })
 
@@ -120,7 +120,7 @@ describe('achievement preview', () => {
 
   it('equals what saving unlocks', () => {
     fc.assert(fc.property(workoutsArbitrary, ([workout, ...savedWorkouts]) => {
-      const { stores, listNewIds } = createAchievementRig()
+      const { stores, listNewIds } = createAchievementFixture()
       stores.workouts.putRecords(savedWorkouts, 'device')
       const previewIds = listNewIds(workout)
       const previousUnlocks = stores.achievements.getState()

@@ -1,9 +1,9 @@
-import { createEntitlementRig, flushPromises } from '@test/entitlement-rig'
+import { createEntitlementFixture, flushPromises } from '@test/entitlement-fixture'
 
 async function launchAsPro() {
-  const rig = createEntitlementRig()
-  const purchase = rig.billing.completePurchase()
-  return { ...rig, ...await rig.launch(), purchase, expiryMs: Date.parse(purchase.expiresAt) }
+  const fixture = createEntitlementFixture()
+  const purchase = fixture.billing.completePurchase()
+  return { ...fixture, ...await fixture.launch(), purchase, expiryMs: Date.parse(purchase.expiresAt) }
 }
 
 /** Changes the subscription while the store's update cannot be followed up. */
@@ -93,7 +93,7 @@ describe('entitlement refresh', () => {
   })
 
   it('ignores a reply that was requested before the purchase', async () => {
-    const { billing, launch } = createEntitlementRig()
+    const { billing, launch } = createEntitlementFixture()
     const { entitlement } = await launch()
     let resolveStaleRequest
     const staleRefresh = entitlement.refreshPurchase(() => new Promise(resolve => resolveStaleRequest = resolve))

@@ -1,20 +1,20 @@
-import { createEntitlementRig, flushPromises } from '@test/entitlement-rig'
+import { createEntitlementFixture, flushPromises } from '@test/entitlement-fixture'
 
 import { buyPro, restorePro } from './pro-purchase'
 
 async function launchAsFree() {
-  const rig = createEntitlementRig()
-  return { ...rig, ...await rig.launch() }
+  const fixture = createEntitlementFixture()
+  return { ...fixture, ...await fixture.launch() }
 }
 
 /** The store account has Pro, and this phone has not heard of it. */
 async function launchWithUnknownPurchase() {
-  const rig = createEntitlementRig()
-  const purchase = rig.billing.completePurchase()
-  rig.billing.setAvailability('unavailable')
-  const app = await rig.launch()
-  rig.billing.setAvailability('available')
-  return { ...rig, ...app, purchase }
+  const fixture = createEntitlementFixture()
+  const purchase = fixture.billing.completePurchase()
+  fixture.billing.setAvailability('unavailable')
+  const app = await fixture.launch()
+  fixture.billing.setAvailability('available')
+  return { ...fixture, ...app, purchase }
 }
 
 describe('buyPro', () => {

@@ -26,7 +26,7 @@ const REPORT = {
   jumpTimesMs: [4000, 4500, 5000],
 }
 
-function createRig() {
+function createFixture() {
   const context = createTestContext({ appActivity: createStandInAppActivity(), healthStore: createFakeHealthStore(), networkStatus: createStandInNetworkStatus() })
   const watch = createStandInWatch(context.services)
   const subscribeToHandoffs = jest.spyOn(watch, 'subscribeToHandoffs')
@@ -42,17 +42,17 @@ function createRig() {
   }
 }
 
-function startRig() {
-  const rig = createRig()
-  rig.startTasks()
-  return rig
+function startFixture() {
+  const fixture = createFixture()
+  fixture.startTasks()
+  return fixture
 }
 
 afterEach(() => jest.restoreAllMocks())
 
 describe('a workout recorded on the watch', () => {
   it('acceptance 10: appears with source "watch" when the phone comes into range', () => {
-    const { watch, getWorkout } = startRig()
+    const { watch, getWorkout } = startFixture()
     watch.setStatus('disconnected')
     const id = watch.recordSoloWorkout({ jumpCount: 120 })
     expect(getWorkout(id)).toBeUndefined()
@@ -61,7 +61,7 @@ describe('a workout recorded on the watch', () => {
   })
 
   it('fault 16: arriving twice gives one history row and one health entry', async () => {
-    const { context, deliver } = startRig()
+    const { context, deliver } = startFixture()
     const writeHealth = jest.spyOn(context.services.healthStore, 'write')
     for (let deliveryIndex = 0; deliveryIndex < 2; deliveryIndex++) {
       deliver(REPORT)
@@ -73,7 +73,7 @@ describe('a workout recorded on the watch', () => {
   })
 
   it('fault 16: arriving before the app listens is saved when the watch resends it', () => {
-    const { context, watch, startTasks, getWorkout } = createRig()
+    const { context, watch, startTasks, getWorkout } = createFixture()
     const id = watch.recordSoloWorkout({ jumpCount: 20 })
     startTasks()
     context.services.clock.advanceBy(RESEND_INTERVAL_MS)
@@ -82,25 +82,25 @@ describe('a workout recorded on the watch', () => {
   })
 
   it('leaves rests out of an interval workout', () => {
-    const { watch, getWorkout } = startRig()
+    const { watch, getWorkout } = startFixture()
     const id = watch.recordSoloWorkout({ jumpCount: 180, intervalConfig: { workSec: 20, restSec: 10, rounds: 3 } })
     expect(getWorkout(id)).toMatchObject({ mode: 'interval', durationSec: 90, activeSec: 60, jumps: 120, streakLengths: [40, 40, 40] })
   })
 
   it('belongs to the day on which it started on the watch', () => {
-    const { deliver, getWorkout } = startRig()
+    const { deliver, getWorkout } = startFixture()
     deliver(REPORT)
     expect(getWorkout().localDate).toBe('2027-01-10')
   })
 
   it('unlocks achievements', () => {
-    const { context, deliver } = startRig()
+    const { context, deliver } = startFixture()
     deliver(REPORT)
     expect(context.stores.achievements.getState().size).toBeGreaterThan(0)
   })
 
   it('takes the plan that was active when it started', () => {
-    const { context: { services, stores }, watch, getWorkout } = startRig()
+    const { context: { services, stores }, watch, getWorkout } = startFixture()
     stores.plans.createPlan(createPlanFields())
     const planId = stores.plans.getState().plans[0].id
     services.clock.advanceBy(120_000)
@@ -109,7 +109,7 @@ describe('a workout recorded on the watch', () => {
   })
 
   it('is not restored after it was deleted', () => {
-    const { context, watch, deliver, getWorkout } = startRig()
+    const { context, watch, deliver, getWorkout } = startFixture()
     deliver(REPORT)
     context.stores.workouts.deleteWorkout(WORKOUT_ID)
     deliver(REPORT)
@@ -119,7 +119,7 @@ describe('a workout recorded on the watch', () => {
 
   it('is not acknowledged until it has been saved', () => {
     jest.spyOn(console, 'warn').mockImplementation(() => {})
-    const { context, watch, getWorkout } = startRig()
+    const { context, watch, getWorkout } = startFixture()
     const failWrite = jest.spyOn(context.services.storage, 'set').mockImplementation(() => {
       throw new Error('storage is full')
     })
@@ -141,7 +141,7 @@ describe('a workout recorded on the watch', () => {
     ['names another workout', JSON.stringify({ ...REPORT, workoutId: crypto.randomUUID() })],
   ])('is acknowledged but not saved when it %s', (_, json) => {
     jest.spyOn(console, 'warn').mockImplementation(() => {})
-    const { context, watch, deliver } = startRig()
+    const { context, watch, deliver } = startFixture()
     deliver(REPORT, json)
     expect(context.stores.workouts.listRecordIds()).toHaveLength(0)
     expect(watch.listAcknowledgements()).toEqual([{ workoutId: WORKOUT_ID, isSaved: false }])
@@ -152,18 +152,18 @@ describe('a workout started on the phone', () => {
   const LINK = { id: WORKOUT_ID, planId: null, config: { mode: 'skill', skillId: 'boxerStep' } }
   const LINKED_REPORT = { ...REPORT, isLinked: true }
 
-  function startRelaunchedRig(draftJumpTimesMs) {
-    const rig = createRig()
+  function startRelaunchedFixture(draftJumpTimesMs) {
+    const fixture = createFixture()
     const recording = { config: LINK.config, source: 'watch', startedAt: REPORT.startedAt, elapsedMs: 4000, jumpTimesMs: draftJumpTimesMs, pauses: [] }
-    rig.context.stores.watchLinks.put(LINK)
-    rig.context.stores.drafts.put({ id: WORKOUT_ID, planId: null, recording, stage: 'running' })
-    rig.context.stores = createAppStores(rig.context.services)
-    rig.startTasks()
-    return rig
+    fixture.context.stores.watchLinks.put(LINK)
+    fixture.context.stores.drafts.put({ id: WORKOUT_ID, planId: null, recording, stage: 'running' })
+    fixture.context.stores = createAppStores(fixture.context.services)
+    fixture.startTasks()
+    return fixture
   }
 
   it('waits for Save or Discard while the app has it on screen', () => {
-    const { context, watch, deliver, getWorkout } = startRig()
+    const { context, watch, deliver, getWorkout } = startFixture()
     context.stores.watchLinks.put(LINK)
     deliver(LINKED_REPORT)
     expect(getWorkout()).toBeUndefined()
@@ -171,13 +171,13 @@ describe('a workout started on the phone', () => {
   })
 
   it('is not saved once its link has been removed', () => {
-    const { deliver, getWorkout } = startRig()
+    const { deliver, getWorkout } = startFixture()
     deliver(LINKED_REPORT)
     expect(getWorkout()).toBeUndefined()
   })
 
   it('is saved whole, in its own mode, when the app was killed during it', () => {
-    const { context, watch, deliver, getWorkout } = startRelaunchedRig([4000])
+    const { context, watch, deliver, getWorkout } = startRelaunchedFixture([4000])
     deliver(LINKED_REPORT)
     expect(getWorkout()).toMatchObject({ mode: 'skill', skillId: 'boxerStep', jumps: 3 })
     expect(context.stores.drafts.getState().size).toBe(0)
@@ -185,26 +185,26 @@ describe('a workout started on the phone', () => {
   })
 
   describe('as a duel that started while the phone was locked, before the app was killed', () => {
-    function startDuelRig() {
-      const rig = createRig()
+    function startDuelFixture() {
+      const fixture = createFixture()
       const account = createAccountFixture()
-      rig.context.stores.account.startSession(account)
-      rig.context.stores.watchLinks.put({ ...LINK, config: { mode: 'duel', duelId: 'duel-1' } })
-      rig.context.stores = createAppStores(rig.context.services)
-      startDuelAttemptTracking(rig.context)
-      rig.startTasks()
-      return { ...rig, accountId: account.id, attempts: rig.context.stores.duels.attempts }
+      fixture.context.stores.account.startSession(account)
+      fixture.context.stores.watchLinks.put({ ...LINK, config: { mode: 'duel', duelId: 'duel-1' } })
+      fixture.context.stores = createAppStores(fixture.context.services)
+      startDuelAttemptTracking(fixture.context)
+      fixture.startTasks()
+      return { ...fixture, accountId: account.id, attempts: fixture.context.stores.duels.attempts }
     }
 
     it('spends the attempt with the watch’s count', () => {
-      const { attempts, context, deliver } = startDuelRig()
+      const { attempts, context, deliver } = startDuelFixture()
       deliver(LINKED_REPORT)
       context.services.clock.advanceBy(5000)
       expect([...attempts.getState().values()]).toMatchObject([{ duelId: 'duel-1', jumps: 3, isFinal: true }])
     })
 
     it('adds no attempt to a duel that has been played since', () => {
-      const { accountId, attempts, deliver } = startDuelRig()
+      const { accountId, attempts, deliver } = startDuelFixture()
       attempts.put({ id: crypto.randomUUID(), accountId, duelId: 'duel-1', jumps: 90, isFinal: true, refusalCode: null })
       deliver(LINKED_REPORT)
       expect([...attempts.getState().values()]).toMatchObject([{ jumps: 90 }])
@@ -212,7 +212,7 @@ describe('a workout started on the phone', () => {
   })
 
   it('keeps the jumps from before a switch to the watch when the app was killed', () => {
-    const { deliver, getWorkout } = startRelaunchedRig([0, 500, 4000])
+    const { deliver, getWorkout } = startRelaunchedFixture([0, 500, 4000])
     deliver({ ...LINKED_REPORT, firstJumpIndex: 2, jumpCount: 5 })
     expect(getWorkout().streakLengths).toEqual([2, 3])
   })

@@ -1,10 +1,10 @@
-import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
 import { enableCloudSync } from '@/sync/cloud/cloud-sync'
 import { grantPro } from '@test/grant-pro'
 import { createAccountFixture, createDuelFixture } from '@test/online-fixtures'
 import { flushRequests, renderSignedInApp } from '@test/online-screen-steps'
+import { pressButton } from '@test/press-button'
 import { renderApp } from '@test/render-app'
 import { createScriptedApi } from '@test/scripted-api'
 import { createWorkoutFixture } from '@test/workout-fixture'

@@ -1,8 +1,8 @@
-import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
 import { createDuelFixture } from '@test/online-fixtures'
 import { flushRequests, renderSignedInApp } from '@test/online-screen-steps'
+import { pressButton } from '@test/press-button'
 import { allowCamera } from '@test/workout-screen-steps'
 
 const ADA = { platform: 'gameCenter', playerId: 'T:hopper', alias: 'Hopper' }

@@ -1,7 +1,7 @@
-import { pressButton } from '@test/press-button'
 import { router } from 'expo-router'
 import { act, screen } from 'expo-router/testing-library'
 
+import { pressButton } from '@test/press-button'
 import { relaunchApp, renderApp } from '@test/render-app'
 import { allowCamera } from '@test/workout-screen-steps'
 

@@ -1,9 +1,9 @@
-import { pressButton } from '@test/press-button'
 import { router } from 'expo-router'
-import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { act, screen } from 'expo-router/testing-library'
 
 import { CLOSING_DURATION_MS } from '@/components/games/shell/use-game-round'
 import { grantPro } from '@test/grant-pro'
+import { pressButton } from '@test/press-button'
 import { renderApp } from '@test/render-app'
 
 /** Good framing, then the 3-2-1. */

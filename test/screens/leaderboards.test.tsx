@@ -1,8 +1,8 @@
-import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
 import { createAccountFixture } from '@test/online-fixtures'
 import { flushRequests, renderSignedInApp } from '@test/online-screen-steps'
+import { pressButton } from '@test/press-button'
 import { renderApp } from '@test/render-app'
 
 const ENTRIES = ['Hopper', 'Bo', 'Cy', 'Di'].map((alias, index) => ({ rank: index + 1, alias, value: 2000 - index * 100, isOwn: false }))

@@ -1,9 +1,9 @@
-import { pressButton } from '@test/press-button'
 import { impactAsync } from 'expo-haptics'
 import { router } from 'expo-router'
 import { act, screen } from 'expo-router/testing-library'
 
 import { createDuelFixture, prepareOnlineApp } from '@test/online-fixtures'
+import { pressButton } from '@test/press-button'
 import { allowCamera, renderLiveWorkout } from '@test/workout-screen-steps'
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }))

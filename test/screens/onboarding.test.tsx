@@ -1,6 +1,6 @@
-import { pressButton } from '@test/press-button'
 import { fireEvent, screen } from 'expo-router/testing-library'
 
+import { pressButton } from '@test/press-button'
 import { renderApp } from '@test/render-app'
 
 async function renderBodyStep() {

@@ -1,7 +1,7 @@
-import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
 import { grantPro } from '@test/grant-pro'
+import { pressButton } from '@test/press-button'
 import { renderApp } from '@test/render-app'
 
 function renderPaywall(prepareBilling = (_billing) => {}, url = '/paywall') {

@@ -1,9 +1,9 @@
-import { pressButton } from '@test/press-button'
 import { router } from 'expo-router'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 
 import { createAppStores } from '@/stores/app-stores'
 import { createPlanFields } from '@test/plan-fixture'
+import { pressButton } from '@test/press-button'
 import { renderApp } from '@test/render-app'
 import { createWorkoutFixture } from '@test/workout-fixture'
 

@@ -11,7 +11,7 @@ jest.mock('@/components/games/game-music-assets', () => ({ GAME_MUSIC_ASSETS: { 
 /** Framing and the countdown, with a margin. */
 const START_DELAY_MS = 4500
 
-function press(role, name) {
+function pressControl(role, name) {
   return act(async () => fireEvent.press(screen.getByRole(role, { name })))
 }
 
@@ -19,8 +19,8 @@ async function startTrack(trackName) {
   const track = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(), getPositionMs: () => 0, setVolume: jest.fn(), release: jest.fn() }
   const app = await renderApp({ url: '/games/rhythm', prepare: grantPro })
   const loadMusic = jest.spyOn(app.services.soundPlayer, 'loadMusic').mockReturnValue(track)
-  await press('radio', new RegExp(trackName))
-  await press('button', 'Play')
+  await pressControl('radio', new RegExp(trackName))
+  await pressControl('button', 'Play')
   await app.advanceClock(START_DELAY_MS)
   return { ...app, track, loadMusic }
 }
@@ -41,15 +41,15 @@ it('hits every note of Sunrise for a jumper seen by the camera at its tempo', as
 
 it('silences the track on Mute', async () => {
   const { track } = await startTrack('Sunrise')
-  await press('button', 'Pause')
-  await press('button', 'Mute')
+  await pressControl('button', 'Pause')
+  await pressControl('button', 'Mute')
   expect(track.setVolume).toHaveBeenLastCalledWith(0)
 })
 
 it('releases the track on leaving', async () => {
   const { track } = await startTrack('Sunrise')
-  await press('button', 'Pause')
-  await press('button', 'End')
-  await press('button', 'Done')
+  await pressControl('button', 'Pause')
+  await pressControl('button', 'End')
+  await pressControl('button', 'Done')
   expect(track.release).toHaveBeenCalledTimes(1)
 })

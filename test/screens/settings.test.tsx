@@ -1,7 +1,7 @@
-import { pressButton } from '@test/press-button'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 import { AccessibilityInfo, Modal } from 'react-native'
 
+import { pressButton } from '@test/press-button'
 import { renderApp } from '@test/render-app'
 import { createWorkoutFixture } from '@test/workout-fixture'
 

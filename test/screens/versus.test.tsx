@@ -1,7 +1,7 @@
-import { pressButton } from '@test/press-button'
 import { router } from 'expo-router'
-import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { act, screen } from 'expo-router/testing-library'
 
+import { pressButton } from '@test/press-button'
 import { renderApp } from '@test/render-app'
 
 /** Framing and the countdown, with a margin. */

@@ -1,6 +1,6 @@
-import { pressButton } from '@test/press-button'
 import { screen } from 'expo-router/testing-library'
 
+import { pressButton } from '@test/press-button'
 import { renderApp } from '@test/render-app'
 import { createWorkoutFixture } from '@test/workout-fixture'
 import { renderLiveWorkout } from '@test/workout-screen-steps'

@@ -38,7 +38,7 @@ export function ImageCameraView({ videoUrl, clock, clockDriver, facing, playerCo
     const { signal } = controller
     let failureReason: CameraFailure['reason'] = 'modelFailed'
 
-    async function film(previousRun: Promise<void> | null): Promise<void> {
+    async function processFrames(previousRun: Promise<void> | null): Promise<void> {
       await previousRun
       const runModel = await loadBrowserPoseModel()
       failureReason = 'cameraUnavailable'
@@ -50,7 +50,7 @@ export function ImageCameraView({ videoUrl, clock, clockDriver, facing, playerCo
       canvasRef.current?.setAttribute('data-has-ended', String(!signal.aborted))
     }
 
-    previousRunRef.current = film(previousRunRef.current).catch((cause) => {
+    previousRunRef.current = processFrames(previousRunRef.current).catch((cause) => {
       if (!signal.aborted)
         reportFailure({ reason: failureReason, cause })
     })

@@ -21,7 +21,7 @@ function getFrameTimeMs(video: HTMLVideoElement): number {
   return timestampUs / 1000
 }
 
-function sleep(durationMs: number): Promise<void> {
+function waitForDuration(durationMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, durationMs))
 }
 
@@ -63,7 +63,7 @@ export async function* readVideoFile(video: HTMLVideoElement, clock: ManualClock
       const intervalMs = getFrameTimeMs(video) - frameTimeMs
       if (intervalMs <= 0)
         continue
-      await sleep(shownAtMs + intervalMs - performance.now())
+      await waitForDuration(shownAtMs + intervalMs - performance.now())
       frameTimeMs += intervalMs
       shownAtMs = performance.now()
       clock.advanceBy(intervalMs)

@@ -60,15 +60,15 @@ export function createCameraControls(): CameraControls {
     createSyntheticJumper({ seed: 2, ...FRAMINGS.fullBody }),
   ]
 
-  function jump(jumpCount: number, { pacePerMin, playerIndex = 0 }: JumpOptions = {}): void {
+  function enqueueJumps(jumpCount: number, { pacePerMin, playerIndex = 0 }: JumpOptions = {}): void {
     jumpers[playerIndex].jump(jumpCount, pacePerMin)
   }
 
   return {
     store,
     jumpers,
-    jump,
-    jumpEndlessly: options => jump(Infinity, options),
+    jump: enqueueJumps,
+    jumpEndlessly: options => enqueueJumps(Infinity, options),
     perform: (activity, playerIndex = 0) => jumpers[playerIndex].perform(activity),
     stand: (playerIndex = 0) => jumpers[playerIndex].stand(),
     setPosition(position, playerIndex = 0) {

@@ -23,8 +23,8 @@ export function createMotionSample(timestampMs: number, { verticalG, horizontalG
   const tilt = tiltDegrees * Math.PI / 180
   const gravity: Vector3 = { x: 0.6 * Math.sin(tilt), y: 0.8 * Math.sin(tilt), z: -Math.cos(tilt) }
   const horizontal: Vector3 = { x: 0.6 * Math.cos(tilt), y: 0.8 * Math.cos(tilt), z: Math.sin(tilt) }
-  const combine = (axis: keyof Vector3): number => (verticalG - 1) * gravity[axis] + horizontalG * horizontal[axis]
-  return { timestampMs, gravity, userAcceleration: { x: combine('x'), y: combine('y'), z: combine('z') } }
+  const computeComponent = (axis: keyof Vector3): number => (verticalG - 1) * gravity[axis] + horizontalG * horizontal[axis]
+  return { timestampMs, gravity, userAcceleration: { x: computeComponent('x'), y: computeComponent('y'), z: computeComponent('z') } }
 }
 
 export interface SyntheticWearer {

@@ -1,4 +1,4 @@
-import { computeNoise, oscillate } from '@/components/games/scene/animation'
+import { computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { createRopePath, drawCharacter } from '@/components/games/scene/character'
 import { SPARKLE_PATH } from '@/components/games/scene/effects'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
@@ -42,18 +42,18 @@ type Posture = Hop & Pick<CharacterOptions, 'pose' | 'expression' | 'ropePhase' 
 function getPosture({ activity, motion, ambientMs }: CompanionFrame): Posture {
   if (activity === 'finished' || motion.timeMs - motion.celebrationStartMs < CHEER_DURATION_MS) {
     const phase = motion.isHopping ? motion.phase : motion.timeMs / CHEER_PERIOD_MS % 1
-    return { ...computeCycleHop(phase), pose: 'cheer', rotation: 4 * oscillate(ambientMs, 2 * CHEER_PERIOD_MS) }
+    return { ...computeCycleHop(phase), pose: 'cheer', rotation: 4 * computeOscillation(ambientMs, 2 * CHEER_PERIOD_MS) }
   }
   if (motion.isHopping) {
     const hop = computeCycleHop(motion.phase)
     return { ...hop, pose: hop.height > 0 ? 'jump' : 'idle', expression: 'grin', ropePhase: motion.phase + motion.ropeOffset }
   }
   if (activity === 'resting')
-    return { height: 0, stretch: 0.02 * oscillate(ambientMs, 2400), pose: 'sit' }
+    return { height: 0, stretch: 0.02 * computeOscillation(ambientMs, 2400), pose: 'sit' }
   // The landing squash relaxes as the rope falls.
   const stretch = motion.ropeOffset > 0 ? -0.3 * (1 - motion.ropeOffset) : 0
   const expression = activity === 'interrupted' ? 'worried' : 'smile'
-  return { height: 0, stretch, expression, ropePhase: motion.ropeOffset || IDLE_ROPE_PHASE, gazeX: 0.5 * Math.max(0, oscillate(ambientMs, 7000)) }
+  return { height: 0, stretch, expression, ropePhase: motion.ropeOffset || IDLE_ROPE_PHASE, gazeX: 0.5 * Math.max(0, computeOscillation(ambientMs, 7000)) }
 }
 
 function drawSilhouette(painter: Painter, { motion, ambientMs }: CompanionFrame, faceY: number): void {
@@ -64,7 +64,7 @@ function drawSilhouette(painter: Painter, { motion, ambientMs }: CompanionFrame,
   })
   for (let index = 0; index < 9; index++) {
     const position = { x: (index % 2 === 0 ? -1 : 1) * (15 + 14 * computeNoise(index, 21)), y: faceY + 16 - 44 * computeNoise(index, 22) }
-    painter.drawGroup({ ...position, scale: 1.7 + oscillate(ambientMs, 1500, computeNoise(index, 23)) }, () => painter.drawPath(SPARKLE_PATH, '#C7D2FE'))
+    painter.drawGroup({ ...position, scale: 1.7 + computeOscillation(ambientMs, 1500, computeNoise(index, 23)) }, () => painter.drawPath(SPARKLE_PATH, '#C7D2FE'))
   }
   painter.drawText('?', 0, faceY, { size: 36, color: '#FDE68A' })
 }

@@ -1,4 +1,4 @@
-import { computeNoise, oscillate } from '@/components/games/scene/animation'
+import { computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 
 import type { StagePalette } from './companions'
@@ -42,16 +42,16 @@ export function drawPodium(painter: Painter, { farHills, light, disc }: StagePal
 /** They are a clue: `growth`, from 0 to 1, raises them as the companion is revealed. */
 export function drawPlants(painter: Painter, plantPath: string, { color, growth, ambientMs }: { color: string, growth: number, ambientMs: number }): void {
   PLANTS.forEach(([x, scale], index) => {
-    const rotation = 1.5 * oscillate(ambientMs, 3800, computeNoise(index))
+    const rotation = 1.5 * computeOscillation(ambientMs, 3800, computeNoise(index))
     painter.drawGroup({ x, y: HORIZON_Y + 9, rotation, scale: scale * growth, scaleX: Math.sign(x) }, () => painter.drawPath(plantPath, color))
   })
 }
 
 export function drawFireflies(painter: Painter, color: string, ambientMs: number): void {
   for (let index = 0; index < FIREFLY_COUNT; index++) {
-    const x = (index % 2 === 0 ? -1 : 1) * (58 + 80 * computeNoise(index, 1)) + 6 * oscillate(ambientMs, 5200, computeNoise(index, 2))
-    const y = -8 - 140 * computeNoise(index, 3) + 7 * oscillate(ambientMs, 4100, computeNoise(index, 4))
-    const opacity = 0.6 + 0.4 * oscillate(ambientMs, 1900, computeNoise(index, 5))
+    const x = (index % 2 === 0 ? -1 : 1) * (58 + 80 * computeNoise(index, 1)) + 6 * computeOscillation(ambientMs, 5200, computeNoise(index, 2))
+    const y = -8 - 140 * computeNoise(index, 3) + 7 * computeOscillation(ambientMs, 4100, computeNoise(index, 4))
+    const opacity = 0.6 + 0.4 * computeOscillation(ambientMs, 1900, computeNoise(index, 5))
     painter.drawGlow(x, y, 6, { color, opacity })
     painter.drawCircle(x, y, 0.9, { color: '#FFFFFF', opacity })
   }

@@ -42,14 +42,14 @@ export function Sheet({ isVisible, title, discardMessage, onClose, children }: P
   const [isCloseRequested, setIsCloseRequested] = useState(false)
   const isConfirming = isCloseRequested && discardMessage !== undefined
 
-  function close(): void {
+  function closeSheet(): void {
     setIsCloseRequested(false)
     onClose()
   }
 
   function requestClose(): void {
     if (discardMessage === undefined)
-      return close()
+      return closeSheet()
     Keyboard.dismiss()
     setIsCloseRequested(true)
   }
@@ -70,7 +70,7 @@ export function Sheet({ isVisible, title, discardMessage, onClose, children }: P
       {/* Not a second Modal: when two nested ones close together, iOS dismisses only the inner one and the outer blocks every touch. */}
       {isConfirming && (
         <View style={styles.confirmation}>
-          <ConfirmCard title="Discard this change?" message={discardMessage} confirmLabel="Discard" cancelLabel="Keep editing" isDestructive onConfirm={close} onCancel={keepEditing} />
+          <ConfirmCard title="Discard this change?" message={discardMessage} confirmLabel="Discard" cancelLabel="Keep editing" isDestructive onConfirm={closeSheet} onCancel={keepEditing} />
         </View>
       )}
     </ModalLayer>

@@ -1,7 +1,7 @@
 import { showsFlight } from './lift-rules'
 
 import type { Lift } from './lift-measurement'
-import type { DetectedJump } from '@/counting/jump-event'
+import type { JumpEvent } from '@/counting/jump-event'
 
 export type Hop = Pick<Lift, 'timestampMs' | 'trunkRise' | 'acceleration'>
 
@@ -53,9 +53,9 @@ export function isRunActive(run: JumpRunState, timestampMs: number): boolean {
 }
 
 /** Counts `hops` in order, skipping any that is the same jump as one already counted. */
-function countHops(run: JumpRunState, hops: Hop[]): DetectedJump[] {
+function countHops(run: JumpRunState, hops: Hop[]): JumpEvent[] {
   'worklet'
-  const jumps: DetectedJump[] = []
+  const jumps: JumpEvent[] = []
   for (const hop of hops) {
     const intervalMs = hop.timestampMs - run.lastJumpMs
     if (intervalMs < MIN_JUMP_INTERVAL_MS)
@@ -74,7 +74,7 @@ function countHops(run: JumpRunState, hops: Hop[]): DetectedJump[] {
 }
 
 /** Counts `hops` as part of a rhythmic run. */
-export function countRunHops(run: JumpRunState, hops: Hop[]): DetectedJump[] {
+export function countRunHops(run: JumpRunState, hops: Hop[]): JumpEvent[] {
   'worklet'
   run.isRhythmic = true
   run.pendingHops = []
@@ -115,7 +115,7 @@ function extendRhythm(hops: Hop[], hop: Hop): Hop[] {
 }
 
 /** Returns the jumps that `hop` confirms: itself, earlier pending hops, or none yet. */
-export function addHop(run: JumpRunState, hop: Hop, evidence: { isSingleJump: boolean, areFeetVisible: boolean }): DetectedJump[] {
+export function addHop(run: JumpRunState, hop: Hop, evidence: { isSingleJump: boolean, areFeetVisible: boolean }): JumpEvent[] {
   'worklet'
   if (hop.timestampMs - run.lastJumpMs < MIN_JUMP_INTERVAL_MS)
     return []

@@ -1,5 +1,5 @@
 import { achievementUnlockSchema } from '@contracts/achievement'
-import { createAchievementRig, createDailyWorkouts, RIG_TODAY } from '@test/achievement-rig'
+import { createAchievementFixture, createDailyWorkouts, RIG_TODAY } from '@test/achievement-fixture'
 import { createWorkoutFixture } from '@test/workout-fixture'
 
 import { ACHIEVEMENTS } from './catalogue'
@@ -78,7 +78,7 @@ const THRESHOLDS = [
 ]
 
 function isUnlockedBy(id, workouts) {
-  const { stores, getUnlockedAt } = createAchievementRig()
+  const { stores, getUnlockedAt } = createAchievementFixture()
   workouts.forEach(stores.workouts.saveWorkout)
   return getUnlockedAt(id) !== undefined
 }

@@ -1,4 +1,4 @@
-import { createAchievementRig } from '@test/achievement-rig'
+import { createAchievementFixture } from '@test/achievement-fixture'
 import { createDuelFixture } from '@test/online-fixtures'
 
 function createFinishedDuels(duelCount, outcome = 'won') {
@@ -6,7 +6,7 @@ function createFinishedDuels(duelCount, outcome = 'won') {
 }
 
 function isUnlockedBy(id, ...duelLists) {
-  const { stores, getUnlockedAt } = createAchievementRig()
+  const { stores, getUnlockedAt } = createAchievementFixture()
   duelLists.forEach(duels => stores.duels.setDuels('account', duels))
   return getUnlockedAt(id) !== undefined
 }

@@ -1,10 +1,10 @@
-import { createAchievementRig, createDailyWorkouts, RIG_TODAY } from '@test/achievement-rig'
+import { createAchievementFixture, createDailyWorkouts, RIG_TODAY } from '@test/achievement-fixture'
 import { createWorkoutFixture } from '@test/workout-fixture'
 
 import { findNextAchievement, formatProgress, formatUnlockDay } from './progress'
 
 function getProgress(id, workouts) {
-  const { stores, listProgress } = createAchievementRig()
+  const { stores, listProgress } = createAchievementFixture()
   stores.workouts.putRecords(workouts, 'device')
   return listProgress().find(({ achievement }) => achievement.id === id)
 }
@@ -29,7 +29,7 @@ describe('achievement progress', () => {
   })
 
   it('stays full after the unlocking workout is deleted', () => {
-    const { stores, listProgress } = createAchievementRig()
+    const { stores, listProgress } = createAchievementFixture()
     const workout = createWorkoutFixture()
     stores.workouts.saveWorkout(workout)
 
@@ -41,11 +41,11 @@ describe('achievement progress', () => {
 
 describe('findNextAchievement', () => {
   it('suggests the first workout to a new user', () => {
-    expect(findNextAchievement(createAchievementRig().listProgress()).achievement.id).toBe('first-workout')
+    expect(findNextAchievement(createAchievementFixture().listProgress()).achievement.id).toBe('first-workout')
   })
 
   it('suggests the locked achievement nearest its target', () => {
-    const { stores, listProgress } = createAchievementRig()
+    const { stores, listProgress } = createAchievementFixture()
     stores.workouts.putRecords(createDailyWorkouts(6, RIG_TODAY, { jumps: 10 }), 'device')
 
     expect(findNextAchievement(listProgress()).achievement.id).toBe('day-run-7')

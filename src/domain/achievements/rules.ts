@@ -56,23 +56,23 @@ function isDayActive({ getDayStatistics }: HistorySnapshot, dayIndex: number): b
 
 /** Consecutive days with a workout. A run that reached yesterday still stands until today ends. */
 export function createDayRunRule(target: number): AchievementRule {
-  function measure(snapshot: HistorySnapshot): number {
+  function measureProgress(snapshot: HistorySnapshot): number {
     const firstDayIndex = isDayActive(snapshot, 0) ? 0 : 1
     let runLength = 0
     while (runLength < target && isDayActive(snapshot, firstDayIndex + runLength))
       runLength += 1
     return runLength
   }
-  return { kind: 'window', dayCount: target + 1, target, unit: 'day', progressLabel: 'Current run', measure }
+  return { kind: 'window', dayCount: target + 1, target, unit: 'day', progressLabel: 'Current run', measure: measureProgress }
 }
 
 /** A workout on both days of one weekend. */
 export function createWeekendRule(): AchievementRule {
-  function measure(snapshot: HistorySnapshot): number {
+  function measureProgress(snapshot: HistorySnapshot): number {
     const saturdayIndex = getISODay(parseISO(snapshot.localDate)) - ISO_SATURDAY
     return [0, 1].filter(dayIndex => dayIndex <= saturdayIndex && isDayActive(snapshot, dayIndex)).length
   }
-  return { kind: 'window', dayCount: 2, target: 2, unit: 'day', progressLabel: 'This weekend', measure }
+  return { kind: 'window', dayCount: 2, target: 2, unit: 'day', progressLabel: 'This weekend', measure: measureProgress }
 }
 
 /** Work phases that ran to their end. An interval workout's `activeSec` is its work time. */

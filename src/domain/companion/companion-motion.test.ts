@@ -1,4 +1,4 @@
-import { wrap } from '@/games/math'
+import { computeModulo } from '@/games/math'
 
 import { addCompanionJump, advanceCompanionMotion, createCompanionMotion } from './companion-motion'
 
@@ -20,13 +20,13 @@ function recordFrames({ jumpCount, periodMs, delayMs = 60, initialJumpCount = 0 
 describe('companion motion', () => {
   it.each([[800, 60], [500, 60], [300, 60], [420, 350]])('lands within 30 ms of a user with a period of %i ms, reported %i ms late', (periodMs, delayMs) => {
     const frames = recordFrames({ jumpCount: 20, periodMs, delayMs }).filter(({ timeMs }) => timeMs > 8 * periodMs && timeMs < 19 * periodMs)
-    const errorsMs = frames.map(({ timeMs, phase }) => periodMs * Math.abs(wrap(timeMs / periodMs - phase + 0.5, 1) - 0.5))
+    const errorsMs = frames.map(({ timeMs, phase }) => periodMs * Math.abs(computeModulo(timeMs / periodMs - phase + 0.5, 1) - 0.5))
     expect(Math.max(...errorsMs)).toBeLessThan(30)
   })
 
   it('never skips or reverses part of a hop', () => {
     const frames = recordFrames({ jumpCount: 12, periodMs: 700, delayMs: 300 })
-    expect(Math.max(...frames.slice(1).map(({ phase }, index) => wrap(phase - frames[index].phase, 1)))).toBeLessThan(0.08)
+    expect(Math.max(...frames.slice(1).map(({ phase }, index) => computeModulo(phase - frames[index].phase, 1)))).toBeLessThan(0.08)
   })
 
   it('comes to rest on the ground, with the rope down, after the user stops', () => {

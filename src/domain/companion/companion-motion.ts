@@ -1,5 +1,5 @@
 import { MAX_STREAK_GAP_MS } from '@/domain/session/workout-timeline'
-import { clamp, interpolate, wrap } from '@/games/math'
+import { clamp, computeModulo, interpolate } from '@/games/math'
 
 import { REVEAL_JUMP_COUNT } from './reveal'
 
@@ -69,7 +69,7 @@ function advanceHop(motion: CompanionMotion, stepMs: number): void {
   motion.isHopping ||= isUserJumping
   if (!motion.isHopping)
     return
-  const phaseError = wrap(sinceJumpMs / motion.periodMs - motion.phase + 0.5, 1) - 0.5
+  const phaseError = computeModulo(sinceJumpMs / motion.periodMs - motion.phase + 0.5, 1) - 0.5
   const phase = motion.phase + Math.max(0, stepMs / motion.periodMs + phaseError * stepMs / PHASE_CORRECTION_MS)
   // The last hop is finished, never cut off in the air.
   motion.isHopping = isUserJumping || phase < 1

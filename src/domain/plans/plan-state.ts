@@ -12,7 +12,6 @@ const goalSchema = planSchema.pick({ dailyTarget: true, weekdays: true })
 /** The goal in force from `startDate` until the next period starts; null while no plan was active. */
 export const goalPeriodSchema = z.object({ startDate: localDateSchema, goal: goalSchema.nullable() })
 
-export type Goal = z.infer<typeof goalSchema>
 export type GoalPeriod = z.infer<typeof goalPeriodSchema>
 
 export interface PlanState {

@@ -117,7 +117,7 @@ function finishWall(state: BrickBreakerState): void {
   state.isOver = true
 }
 
-function step(state: BrickBreakerState, jumps: readonly GameJump[]): void {
+function stepBrickBreaker(state: BrickBreakerState, jumps: readonly GameJump[]): void {
   expireStreak(state.streak, state.timeMs)
   jumps.forEach(() => applyJump(state))
   moveBalls(state)
@@ -130,4 +130,4 @@ function step(state: BrickBreakerState, jumps: readonly GameJump[]): void {
   lowerWall(state, lowestRowIndex)
 }
 
-export const brickBreakerSimulation: GameSimulation<BrickBreakerState> = { createState, step }
+export const brickBreakerSimulation: GameSimulation<BrickBreakerState> = { createState, step: stepBrickBreaker }

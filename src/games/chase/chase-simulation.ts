@@ -141,7 +141,7 @@ function resolveCatch(state: ChaseState): void {
   state.effects.push({ type: 'lanternFlash', ...position })
 }
 
-function step(state: ChaseState, jumps: readonly GameJump[]): void {
+function stepChase(state: ChaseState, jumps: readonly GameJump[]): void {
   jumps.forEach(jump => applyJump(state, jump))
   moveFox(state)
   if (state.isOver)
@@ -157,4 +157,4 @@ function step(state: ChaseState, jumps: readonly GameJump[]): void {
   state.smoothedLead += (state.position - state.pursuer.position - state.smoothedLead) * smoothing
 }
 
-export const chaseSimulation: GameSimulation<ChaseState> = { createState, step }
+export const chaseSimulation: GameSimulation<ChaseState> = { createState, step: stepChase }

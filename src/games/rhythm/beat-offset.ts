@@ -1,4 +1,4 @@
-import { FULL_TURN, wrap } from '@/games/math'
+import { computeModulo, FULL_TURN } from '@/games/math'
 
 /**
  * The offset lies in a window one beat long that starts this many beats before the beat.
@@ -7,7 +7,7 @@ import { FULL_TURN, wrap } from '@/games/math'
 const EARLIEST_OFFSET_BEATS = -0.65
 
 function wrapFrom(value: number, minimum: number, period: number): number {
-  return minimum + wrap(value - minimum, period)
+  return minimum + computeModulo(value - minimum, period)
 }
 
 /**

@@ -104,7 +104,7 @@ function announceWave(state: SkyDefenceState): void {
   state.effects.push({ type: hasBoss ? 'bossWave' : 'wave', ...SKY_LAYOUT.banner, label: hasBoss ? 'Mothership!' : `Wave ${state.waveIndex + 1}` })
 }
 
-function step(state: SkyDefenceState, jumps: readonly GameJump[]): void {
+function stepSkyDefence(state: SkyDefenceState, jumps: readonly GameJump[]): void {
   if (isResting(state)) {
     // A rest neither extends nor ends the streak.
     state.streak.lastJumpMs = state.timeMs
@@ -126,4 +126,4 @@ function step(state: SkyDefenceState, jumps: readonly GameJump[]): void {
     advanceWave(state)
 }
 
-export const skyDefenceSimulation: GameSimulation<SkyDefenceState> = { createState, step }
+export const skyDefenceSimulation: GameSimulation<SkyDefenceState> = { createState, step: stepSkyDefence }

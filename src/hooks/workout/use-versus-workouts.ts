@@ -35,10 +35,10 @@ export function useVersusWorkouts(session: WorkoutSession, standing: GameStandin
     setStatus('saved')
   }
 
-  function decline(): void {
+  function declineSave(): void {
     discardDraft(session.id)
     setStatus('declined')
   }
 
-  return { workouts, status, savedWorkout, saveSide, decline }
+  return { workouts, status, savedWorkout, saveSide, decline: declineSave }
 }

@@ -6,7 +6,7 @@ import { createNativeEarbudMotion } from './native-earbud-motion'
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }))
 
-function createRig(permission = 'granted', isConnected = true) {
+function createFixture(permission = 'granted', isConnected = true) {
   const clock = createManualClock(0)
   const listeners = {}
   requireNativeModule.mockReturnValue({
@@ -27,11 +27,11 @@ describe('native earbud motion', () => {
     ['granted', false, 'disconnected'],
     ['granted', true, 'connected'],
   ])('maps permission %s and isConnected %s to %s', (permission, isConnected, expectedStatus) => {
-    expect(createRig(permission, isConnected).earbudMotion.getStatus()).toBe(expectedStatus)
+    expect(createFixture(permission, isConnected).earbudMotion.getStatus()).toBe(expectedStatus)
   })
 
   it('moves samples to the app’s clock, and keeps the spacing of those that arrive together', () => {
-    const { clock, listeners, earbudMotion } = createRig()
+    const { clock, listeners, earbudMotion } = createFixture()
     const timestampsMs = []
     earbudMotion.subscribeToSamples(sample => timestampsMs.push(sample.timestampMs))
     clock.advanceBy(1000)
@@ -43,7 +43,7 @@ describe('native earbud motion', () => {
   })
 
   it('removes the sample listener, which stops the sensors', () => {
-    const { listeners, earbudMotion } = createRig()
+    const { listeners, earbudMotion } = createFixture()
     earbudMotion.subscribeToSamples(() => {})()
     expect(listeners).toEqual({})
   })

@@ -1,7 +1,7 @@
 import { projectPose } from '@/components/camera/skeleton-geometry'
 import { LANDMARK_INDEX } from '@/counting/pose-frame'
 import { createSyntheticJumper } from '@dev/synthetic-jumper/synthetic-jumper'
-import { createCameraRig } from '@test/fake-camera-rig'
+import { createCameraFixture } from '@test/fake-camera-fixture'
 import { copyToWorkletRuntime, findNonWorkletCaptures } from '@test/worklet-runtime'
 
 import { createFrameCallback, MAX_ERROR_COUNT } from './frame-callback'
@@ -14,10 +14,10 @@ function throwError() {
   throw new Error('native failure')
 }
 
-function createJumpingRig(options = {}) {
+function createJumpingFixture(options = {}) {
   const jumper = createSyntheticJumper()
   jumper.jump(10)
-  return createCameraRig({ people: [jumper], ...options })
+  return createCameraFixture({ people: [jumper], ...options })
 }
 
 describe('frame callback', () => {
@@ -25,73 +25,73 @@ describe('frame callback', () => {
     ['seconds', 'ios'],
     ['nanoseconds', 'android'],
   ])('converts timestamps in %s on %s to milliseconds', (_, platform) => {
-    const rig = createJumpingRig({ platform })
+    const fixture = createJumpingFixture({ platform })
 
-    rig.captureFrames(31)
+    fixture.captureFrames(31)
 
-    expect(rig.samples[30].timestampMs).toBeCloseTo(1000)
+    expect(fixture.samples[30].timestampMs).toBeCloseTo(1000)
   })
 
   it.each(['ios', 'android'])('counts jumps on %s', (platform) => {
-    const rig = createJumpingRig({ platform })
+    const fixture = createJumpingFixture({ platform })
 
-    rig.captureFor(6000)
+    fixture.captureFor(6000)
 
-    expect(rig.getJumpCount()).toBe(10)
+    expect(fixture.getJumpCount()).toBe(10)
   })
 
   it.each([1, 2])('runs the model once per frame for each of %i players', (playerCount) => {
-    const rig = createJumpingRig({ playerCount })
+    const fixture = createJumpingFixture({ playerCount })
 
-    rig.captureFrames(60)
+    fixture.captureFrames(60)
 
-    expect(rig.engine.getRunCount()).toBe(60 * playerCount)
+    expect(fixture.engine.getRunCount()).toBe(60 * playerCount)
   })
 
   it('disposes every frame', () => {
-    const rig = createJumpingRig()
+    const fixture = createJumpingFixture()
 
-    rig.captureFrames(10)
+    fixture.captureFrames(10)
 
-    expect(rig.frames.filter(frame => !frame.isDisposed)).toEqual([])
+    expect(fixture.frames.filter(frame => !frame.isDisposed)).toEqual([])
   })
 
   it('disposes the frame when the model throws', () => {
-    const rig = createJumpingRig()
-    jest.spyOn(rig.engine.model, 'runSync').mockImplementation(throwError)
+    const fixture = createJumpingFixture()
+    jest.spyOn(fixture.engine.model, 'runSync').mockImplementation(throwError)
 
-    rig.captureFrames(1)
+    fixture.captureFrames(1)
 
-    expect(rig.frames[0].isDisposed).toBe(true)
+    expect(fixture.frames[0].isDisposed).toBe(true)
   })
 
   it('disposes the resized frame when reading its pixels throws', () => {
-    const rig = createJumpingRig()
+    const fixture = createJumpingFixture()
     const dispose = jest.fn()
-    for (const resizer of Object.values(rig.engine.resizers))
+    for (const resizer of Object.values(fixture.engine.resizers))
       jest.spyOn(resizer, 'resize').mockReturnValue({ getPixelBuffer: throwError, dispose })
 
-    rig.captureFrames(1)
+    fixture.captureFrames(1)
 
     expect(dispose).toHaveBeenCalledTimes(1)
   })
 
   it('continues without an error after one failed frame', () => {
-    const rig = createJumpingRig()
-    jest.spyOn(rig.engine.model, 'runSync').mockImplementationOnce(throwError)
+    const fixture = createJumpingFixture()
+    jest.spyOn(fixture.engine.model, 'runSync').mockImplementationOnce(throwError)
 
-    rig.captureFrames(10)
+    fixture.captureFrames(10)
 
-    expect([rig.samples.length, rig.errorMessages]).toEqual([9, []])
+    expect([fixture.samples.length, fixture.errorMessages]).toEqual([9, []])
   })
 
   it('reports a persistent error once', () => {
-    const rig = createJumpingRig()
-    jest.spyOn(rig.engine.model, 'runSync').mockImplementation(throwError)
+    const fixture = createJumpingFixture()
+    jest.spyOn(fixture.engine.model, 'runSync').mockImplementation(throwError)
 
-    rig.captureFrames(MAX_ERROR_COUNT * 3)
+    fixture.captureFrames(MAX_ERROR_COUNT * 3)
 
-    expect(rig.errorMessages).toEqual(['Error: native failure'])
+    expect(fixture.errorMessages).toEqual(['Error: native failure'])
   })
 })
 
@@ -99,19 +99,19 @@ describe('a mirrored front camera whose sensor is rotated 90 degrees', () => {
   const sensor = { isMirrored: true, isSensorRotated: true }
 
   it('fault 5: gives the same count', () => {
-    const rig = createJumpingRig(sensor)
+    const fixture = createJumpingFixture(sensor)
 
-    rig.captureFor(6000)
+    fixture.captureFor(6000)
 
-    expect(rig.getJumpCount()).toBe(10)
+    expect(fixture.getJumpCount()).toBe(10)
   })
 
   it('fault 5: draws the overlay on the mirrored body', () => {
     const person = createSyntheticJumper({ centreX: 0.3, jitter: 0 })
-    const rig = createCameraRig({ people: [person], ...sensor })
-    rig.captureFor(1000)
+    const fixture = createCameraFixture({ people: [person], ...sensor })
+    fixture.captureFor(1000)
 
-    const { points } = projectPose(rig.getPose(), { width: 390, height: 800 })
+    const { points } = projectPose(fixture.getPose(), { width: 390, height: 800 })
 
     // The 9:16 frame covers the view at 450×800, with 30 points cut from each side.
     const expectedNose = person.sampleFrame(1000).landmarks[LANDMARK_INDEX.nose]
@@ -121,12 +121,12 @@ describe('a mirrored front camera whose sensor is rotated 90 degrees', () => {
 
   it('fault 5: credits the Versus side on which the preview shows the player', () => {
     const [sensorLeft, sensorRight] = [0.25, 0.75].map(centreX => createSyntheticJumper({ aspectRatio: LANDSCAPE, centreX }))
-    const rig = createCameraRig({ people: [sensorLeft, sensorRight], playerCount: 2, ...sensor })
+    const fixture = createCameraFixture({ people: [sensorLeft, sensorRight], playerCount: 2, ...sensor })
 
     sensorLeft.jump(6)
-    rig.captureFor(4000)
+    fixture.captureFor(4000)
 
-    expect([rig.getJumpCount(0), rig.getJumpCount(1)]).toEqual([0, 6])
+    expect([fixture.getJumpCount(0), fixture.getJumpCount(1)]).toEqual([0, 6])
   })
 })
 
@@ -154,10 +154,10 @@ describe('worklet compilation', () => {
   })
 
   it('counts jumps in a separate runtime, from the compiled code and copies of its captures', () => {
-    const rig = createJumpingRig({ wrapCallback: onFrame => copyToWorkletRuntime(onFrame, HOST_CAPTURES) })
+    const fixture = createJumpingFixture({ wrapCallback: onFrame => copyToWorkletRuntime(onFrame, HOST_CAPTURES) })
 
-    rig.captureFor(6000)
+    fixture.captureFor(6000)
 
-    expect([rig.getJumpCount(), rig.errorMessages]).toEqual([10, []])
+    expect([fixture.getJumpCount(), fixture.errorMessages]).toEqual([10, []])
   })
 })

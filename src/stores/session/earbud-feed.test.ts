@@ -4,7 +4,7 @@ import { createSessionDriver } from '@test/session-driver'
 
 import { STALL_TIMEOUT_MS, startEarbudFeed } from './earbud-feed'
 
-function startRig(config = { mode: 'free' }, connection = 'connected') {
+function startFixture(config = { mode: 'free' }, connection = 'connected') {
   const { clock, session } = createSessionDriver(config, 'earbuds')
   const earbuds = createStandInEarbuds(clock)
   const appActivity = createStandInAppActivity()
@@ -24,7 +24,7 @@ function startRig(config = { mode: 'free' }, connection = 'connected') {
 
 describe('earbud workout', () => {
   it('pauses at once on a disconnect, and keeps the count', () => {
-    const { earbuds, session, performJumps, getFeedStatus } = startRig()
+    const { earbuds, session, performJumps, getFeedStatus } = startFixture()
     performJumps(20)
     earbuds.setConnection('disconnected')
     expect(session.getState()).toMatchObject({ pauseReason: 'sourceLost', jumpCount: 20 })
@@ -32,7 +32,7 @@ describe('earbud workout', () => {
   })
 
   it('pauses when the samples stop without a disconnect', () => {
-    const { clock, earbuds, session, performJumps, getFeedStatus } = startRig()
+    const { clock, earbuds, session, performJumps, getFeedStatus } = startFixture()
     performJumps(5)
     earbuds.setConnection('stalled')
     clock.advanceBy(STALL_TIMEOUT_MS + 250)
@@ -40,7 +40,7 @@ describe('earbud workout', () => {
   })
 
   it('counts nothing after a reconnect until Resume', () => {
-    const { earbuds, session, performJumps } = startRig()
+    const { earbuds, session, performJumps } = startFixture()
     performJumps(5)
     earbuds.setConnection('disconnected')
     earbuds.setConnection('connected')
@@ -51,7 +51,7 @@ describe('earbud workout', () => {
   })
 
   it('holds a duel’s countdown until the earbuds deliver samples', () => {
-    const { clock, earbuds, session } = startRig({ mode: 'duel', duelId: 'duel-1' }, 'disconnected')
+    const { clock, earbuds, session } = startFixture({ mode: 'duel', duelId: 'duel-1' }, 'disconnected')
     clock.advanceBy(10_000)
     expect(session.getState().hasStarted).toBe(false)
     earbuds.setConnection('connected')
@@ -60,7 +60,7 @@ describe('earbud workout', () => {
   })
 
   it('does not take the silence of a locked phone for a stall', () => {
-    const { appActivity, clock, earbuds, session, performJumps } = startRig()
+    const { appActivity, clock, earbuds, session, performJumps } = startFixture()
     performJumps(5)
     appActivity.setForeground(false)
     earbuds.setConnection('stalled')

@@ -32,7 +32,7 @@ export function createGameLoop<State extends GameState>({ session, simulation, s
   let listener: ((effects: TimedEffect[]) => void) | null = null
   let gameOverAtMs: number | null = null
 
-  function advance(): void {
+  function advanceGame(): void {
     // The session's clock stops at the end, so the closing animation runs on the monotonic clock.
     if (gameOverAtMs !== null) {
       runner.advanceTo(runner.state.timeMs + clock.getMonotonicMs() - gameOverAtMs)
@@ -50,14 +50,14 @@ export function createGameLoop<State extends GameState>({ session, simulation, s
 
   return {
     runner,
-    advance,
+    advance: advanceGame,
     getStanding: () => getGameStanding(runner.state),
     start(onAdvance) {
       listener = onAdvance
-      const cancelInterval = clock.startInterval(advance, FALLBACK_INTERVAL_MS)
+      const cancelInterval = clock.startInterval(advanceGame, FALLBACK_INTERVAL_MS)
       const unsubscribe = session.subscribeToJumps((jump) => {
         // The steps that are already due happened before this jump was reported.
-        advance()
+        advanceGame()
         runner.enqueueJump(jump)
       })
       return () => {

@@ -1,7 +1,7 @@
 import { balloonPartySimulation } from '@/games/versus/balloon-party-simulation'
 import { createSyntheticJumper } from '@dev/synthetic-jumper/synthetic-jumper'
 import { createBystander } from '@test/bystander'
-import { createCameraRig } from '@test/fake-camera-rig'
+import { createCameraFixture } from '@test/fake-camera-fixture'
 import { createManualClock } from '@test/manual-clock'
 
 import { createGameLoop } from './game-loop'
@@ -16,17 +16,17 @@ const JUMPING_DURATION_MS = 12_000
 /** Plays the opening of a balloon party from camera frames. The person on the sensor's left jumps 20 times, and the other 8 times. */
 function playRound({ bystanders = [], ...sensor } = {}) {
   const [sensorLeft, sensorRight] = [0.25, 0.75].map((centreX, seed) => createSyntheticJumper({ aspectRatio: 16 / 9, centreX, seed }))
-  const rig = createCameraRig({ people: [...bystanders, sensorLeft, sensorRight], playerCount: 2, ...sensor })
-  rig.captureFor(START_DELAY_MS)
+  const fixture = createCameraFixture({ people: [...bystanders, sensorLeft, sensorRight], playerCount: 2, ...sensor })
+  fixture.captureFor(START_DELAY_MS)
   sensorLeft.jump(20)
   sensorRight.jump(8, 100)
-  rig.captureFor(JUMPING_DURATION_MS)
+  fixture.captureFor(JUMPING_DURATION_MS)
 
   const clock = createManualClock(0)
   const session = createWorkoutSession({ id: 'round', config: { mode: 'localVersus', gameId: 'balloonParty' }, planId: null, source: 'frontCam', clock })
   const loop = createGameLoop({ session, simulation: balloonPartySimulation, seed: 1, clock })
   loop.start(() => {})
-  for (const sample of rig.samples) {
+  for (const sample of fixture.samples) {
     clock.advanceBy(sample.timestampMs - clock.getMonotonicMs())
     session.handleCameraSample(sample)
   }

@@ -1,4 +1,3 @@
-import { pressButton } from '@test/press-button'
 import fc from 'fast-check'
 
 import { createStandInWatch } from '@dev/stand-ins/wearables/stand-in-watch'
@@ -11,7 +10,7 @@ const FREE = { mode: 'free' }
 const INTERVAL = { mode: 'interval', intervalConfig: { workSec: 20, restSec: 10, rounds: 3 } }
 const STEP_MS = 250
 
-function createRig(config = FREE, source = 'watch') {
+function createFixture(config = FREE, source = 'watch') {
   const driver = createSessionDriver(config, source)
   const watch = createStandInWatch({ clock: driver.clock, createId: () => crypto.randomUUID() })
   const onStatus = jest.fn()
@@ -38,15 +37,15 @@ function createRig(config = FREE, source = 'watch') {
   }
 }
 
-function startRig(config) {
-  const rig = createRig(config)
-  rig.startFeed()
-  return rig
+function startFixture(config) {
+  const fixture = createFixture(config)
+  fixture.startFeed()
+  return fixture
 }
 
 describe('linked workout', () => {
   it('shows the watch’s count, pace and streak', async () => {
-    const { session, performJumps } = startRig()
+    const { session, performJumps } = startFixture()
     await performJumps(20)
     expect(session.getState()).toMatchObject({ status: 'running', jumpCount: 20, streakLength: 20, currentPace: 120 })
   })
@@ -55,20 +54,20 @@ describe('linked workout', () => {
     ['phone', ({ session }) => session.pause('user'), ({ session }) => session.resume()],
     ['watch', ({ watch }) => watch.pressButton('pause'), ({ watch }) => watch.pressButton('resume')],
   ])('pauses and resumes from the %s', async (_, pause, resume) => {
-    const rig = startRig()
-    await rig.performJumps(10)
-    pause(rig)
-    await rig.advanceClock(500)
-    await rig.performJumps(20)
-    expect(rig.session.getState()).toMatchObject({ status: 'paused', jumpCount: 10, clockSec: 5 })
-    resume(rig)
-    await rig.advanceClock(500)
-    await rig.performJumps(4)
-    expect(rig.session.getState()).toMatchObject({ status: 'running', jumpCount: 14 })
+    const fixture = startFixture()
+    await fixture.performJumps(10)
+    pause(fixture)
+    await fixture.advanceClock(500)
+    await fixture.performJumps(20)
+    expect(fixture.session.getState()).toMatchObject({ status: 'paused', jumpCount: 10, clockSec: 5 })
+    resume(fixture)
+    await fixture.advanceClock(500)
+    await fixture.performJumps(4)
+    expect(fixture.session.getState()).toMatchObject({ status: 'running', jumpCount: 14 })
   })
 
   it('is not unpaused by a reply that was already on its way', async () => {
-    const { clock, session, performJumps } = startRig()
+    const { clock, session, performJumps } = startFixture()
     await performJumps(4)
     clock.advanceBy(STEP_MS)
     session.pause('user')
@@ -77,14 +76,14 @@ describe('linked workout', () => {
   })
 
   it('ends on the watch when it is ended on the phone', async () => {
-    const { session, watch, performJumps } = startRig()
+    const { session, watch, performJumps } = startFixture()
     await performJumps(4)
     session.finish('user')
     expect(watch.getRunningWorkoutId()).toBeUndefined()
   })
 
   it('ends on the phone when it is ended on the watch', async () => {
-    const { session, watch, performJumps, advanceClock } = startRig()
+    const { session, watch, performJumps, advanceClock } = startFixture()
     await performJumps(4)
     watch.pressButton('end')
     await advanceClock(500)
@@ -92,20 +91,20 @@ describe('linked workout', () => {
   })
 
   it('runs intervals to their end on the watch’s clock', async () => {
-    const { watch, advanceClock, buildWorkout } = startRig(INTERVAL)
+    const { watch, advanceClock, buildWorkout } = startFixture(INTERVAL)
     watch.jump(Infinity)
     await advanceClock(94_000)
     expect(buildWorkout()).toMatchObject({ durationSec: 90, activeSec: 60, jumps: 120 })
   })
 
   it('ends at the target', async () => {
-    const { session, performJumps } = startRig({ mode: 'free', target: { unit: 'jumps', value: 50 } })
+    const { session, performJumps } = startFixture({ mode: 'free', target: { unit: 'jumps', value: 50 } })
     await performJumps(55)
     expect(session.getState()).toMatchObject({ finishReason: 'completed', jumpCount: 50 })
   })
 
   it('carries on from another source with its jumps and its timer', async () => {
-    const { session, jump, startFeed, performJumps, advanceClock } = createRig(FREE, 'earbuds')
+    const { session, jump, startFeed, performJumps, advanceClock } = createFixture(FREE, 'earbuds')
     jump(10)
     session.pause('sourceLost')
     await advanceClock(30_000)
@@ -116,7 +115,7 @@ describe('linked workout', () => {
   })
 
   it.each([['busy', 'watchBusy'], ['healthDenied', 'watchHealthDenied']])('starts no countdown while the watch answers %s', async (refusal, expectedStatus) => {
-    const { session, watch, startFeed, advanceClock, getFeedStatus } = createRig(INTERVAL)
+    const { session, watch, startFeed, advanceClock, getFeedStatus } = createFixture(INTERVAL)
     watch.setRefusal(refusal)
     startFeed()
     await advanceClock(5000)
@@ -126,7 +125,7 @@ describe('linked workout', () => {
 
 describe('linked workout out of range', () => {
   it('says so only after 3 s', async () => {
-    const { watch, performJumps, advanceClock, getFeedStatus } = startRig()
+    const { watch, performJumps, advanceClock, getFeedStatus } = startFixture()
     await performJumps(2)
     watch.setStatus('disconnected')
     await advanceClock(2500)
@@ -136,7 +135,7 @@ describe('linked workout out of range', () => {
   })
 
   it('catches up on more jumps than one reply holds', async () => {
-    const { clock, session, watch, performJumps, advanceClock } = startRig()
+    const { clock, session, watch, performJumps, advanceClock } = startFixture()
     await performJumps(1)
     watch.setStatus('disconnected')
     watch.jump(4100, 240)
@@ -147,7 +146,7 @@ describe('linked workout out of range', () => {
   })
 
   it('does not end an interval workout that was paused on the watch meanwhile', async () => {
-    const { session, watch, advanceClock } = startRig(INTERVAL)
+    const { session, watch, advanceClock } = startFixture(INTERVAL)
     await advanceClock(8000)
     watch.setStatus('disconnected')
     watch.pressButton('pause')
@@ -158,7 +157,7 @@ describe('linked workout out of range', () => {
   })
 
   it('learns the end from the handoff alone, with the watch’s start time', async () => {
-    const { session, watch, performJumps, advanceClock, buildWorkout } = startRig()
+    const { session, watch, performJumps, advanceClock, buildWorkout } = startFixture()
     await advanceClock(500)
     jest.spyOn(watch, 'sendRequest').mockRejectedValue(new Error('the watch app is closed'))
     watch.setStatus('disconnected')
@@ -185,19 +184,19 @@ describe('linked workout properties', () => {
   it('ends with the watch’s own jumps and pauses, whatever either device or the connection did', async () => {
     const stepsArbitrary = fc.array(fc.tuple(fc.constantFrom(...ACTIONS), fc.integer({ min: 0, max: 4000 })), { maxLength: 12 })
     await fc.assert(fc.asyncProperty(fc.constantFrom(FREE, INTERVAL), stepsArbitrary, async (config, steps) => {
-      const rig = startRig(config)
+      const fixture = startFixture(config)
       const onHandoff = jest.fn()
-      rig.watch.subscribeToHandoffs(onHandoff)
-      rig.watch.jump(Infinity)
+      fixture.watch.subscribeToHandoffs(onHandoff)
+      fixture.watch.jump(Infinity)
       for (const [performAction, durationMs] of steps) {
-        performAction(rig)
-        await rig.advanceClock(durationMs)
+        performAction(fixture)
+        await fixture.advanceClock(durationMs)
       }
-      rig.watch.pressButton('end')
-      rig.watch.setStatus('connected')
-      await rig.advanceClock(1000)
+      fixture.watch.pressButton('end')
+      fixture.watch.setStatus('connected')
+      await fixture.advanceClock(1000)
       const { elapsedMs, jumpTimesMs, pauses } = JSON.parse(onHandoff.mock.lastCall[0].json)
-      expect(rig.session.getRecording()).toMatchObject({ elapsedMs, jumpTimesMs, pauses })
+      expect(fixture.session.getRecording()).toMatchObject({ elapsedMs, jumpTimesMs, pauses })
     }), { seed: 1, numRuns: 60 })
   })
 })

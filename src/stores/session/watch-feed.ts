@@ -71,7 +71,7 @@ export function startWatchFeed(
       onStatus(isKnownToWatch ? 'watchOutOfRange' : 'watchNotFound')
   }
 
-  async function poll(): Promise<void> {
+  async function pollWatch(): Promise<void> {
     const request = createRequest()
     const reply = await watchConnection.sendRequest(request).catch(() => null)
     if (isStopped)
@@ -81,7 +81,7 @@ export function startWatchFeed(
     else
       handleReply(request, reply)
     if (session.getState().status !== 'finished')
-      cancelPoll = clock.startTimeout(() => void poll(), POLL_INTERVAL_MS)
+      cancelPoll = clock.startTimeout(() => void pollWatch(), POLL_INTERVAL_MS)
   }
 
   const unsubscribeFromSession = session.subscribe((state, previousState) => {
@@ -100,7 +100,7 @@ export function startWatchFeed(
       mirrorReport(report)
   })
 
-  void poll()
+  void pollWatch()
   return () => {
     isStopped = true
     cancelPoll()

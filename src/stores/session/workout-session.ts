@@ -83,7 +83,7 @@ export function createWorkoutSession({ id, config, planId, source, clock }: Work
       setState(nextState, true)
   }
 
-  function dispatch(event: SessionEvent): void {
+  function dispatchEvent(event: SessionEvent): void {
     applySessionEvent(state, event, getNowMs())
     publishState()
   }
@@ -101,15 +101,15 @@ export function createWorkoutSession({ id, config, planId, source, clock }: Work
     config,
     planId,
     addJump,
-    startTicking: () => clock.startInterval(() => dispatch({ type: 'tick' }), TICK_INTERVAL_MS),
-    pause: reason => dispatch({ type: 'pause', reason }),
-    resume: () => dispatch({ type: 'resume' }),
-    finish: reason => dispatch({ type: 'finish', reason }),
-    setForeground: isForeground => dispatch({ type: 'foreground', isForeground }),
+    startTicking: () => clock.startInterval(() => dispatchEvent({ type: 'tick' }), TICK_INTERVAL_MS),
+    pause: reason => dispatchEvent({ type: 'pause', reason }),
+    resume: () => dispatchEvent({ type: 'resume' }),
+    finish: reason => dispatchEvent({ type: 'finish', reason }),
+    setForeground: isForeground => dispatchEvent({ type: 'foreground', isForeground }),
     switchSource(nextSource) {
       posture = null
       frameRateMonitor = createFrameRateMonitor()
-      dispatch({ type: 'switchSource', source: nextSource })
+      dispatchEvent({ type: 'switchSource', source: nextSource })
     },
     mirrorWatchReport(report) {
       const jumpTimesMs = mirrorWatchReport(state, report, getNowMs())
@@ -120,13 +120,13 @@ export function createWorkoutSession({ id, config, planId, source, clock }: Work
     },
     handleCameraSample({ timestampMs, players }) {
       stepFrameRateMonitor(frameRateMonitor, timestampMs)
-      dispatch({ type: 'framing', issue: assessFraming(players.map(player => player.pose), posture !== null && isPhoneTilted(posture)) })
+      dispatchEvent({ type: 'framing', issue: assessFraming(players.map(player => player.pose), posture !== null && isPhoneTilted(posture)) })
       players.forEach((player, playerIndex) => player.jumps.forEach(jump => addJump(jump.t, playerIndex as PlayerIndex)))
     },
     handlePhoneMotion(sample) {
       posture = updatePhonePosture(posture, sample)
       if (posture.isCarried !== store.getState().isPhoneCarried)
-        dispatch({ type: 'phoneCarried', isCarried: posture.isCarried })
+        dispatchEvent({ type: 'phoneCarried', isCarried: posture.isCarried })
     },
     subscribeToJumps(listener) {
       jumpListeners.add(listener)

@@ -1,4 +1,4 @@
-import { oscillate } from '@/components/games/scene/animation'
+import { computeOscillation } from '@/components/games/scene/animation'
 import { drawCheeks, drawEyes, drawHead, drawHeadband, drawMouth, drawNose, isMouthOpen } from '@/components/games/scene/face'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 
@@ -49,7 +49,7 @@ export const RABBIT: Character = {
   drawHead(painter, options) {
     const droopDegrees = options.expression === 'calm' ? 34 : -130 * options.stretch
     for (const side of [-1, 1]) {
-      const rotation = side * (22 + droopDegrees + 3 * oscillate(options.ambientMs, 1700, side / 5))
+      const rotation = side * (22 + droopDegrees + 3 * computeOscillation(options.ambientMs, 1700, side / 5))
       painter.drawGroup({ x: 14 * side, y: -21, rotation }, () => drawEar(painter))
     }
     drawHead(painter, HEAD, options)

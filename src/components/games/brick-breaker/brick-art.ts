@@ -1,4 +1,4 @@
-import { oscillate } from '@/components/games/scene/animation'
+import { computeOscillation } from '@/components/games/scene/animation'
 import { createVerticalGradient, mixColors } from '@/components/games/scene/paint-style'
 import { BRICK_LAYOUT } from '@/games/brick-breaker/brick-wall'
 
@@ -51,7 +51,7 @@ export function drawBrick(painter: Painter, brick: Brick, rowIndex: number, ambi
   const rowColor = getRowColor(rowIndex)
   if (brick.isBomb) {
     painter.drawCached('bomb-brick', () => drawBomb(painter))
-    painter.drawGlow(0, 0, 34, { color: '#F97316', opacity: 0.45 + 0.3 * oscillate(ambientMs, 700) })
+    painter.drawGlow(0, 0, 34, { color: '#F97316', opacity: 0.45 + 0.3 * computeOscillation(ambientMs, 700) })
   }
   else if (brick.maxHealth > 1) {
     painter.drawCached(`tough-brick:${rowColor}:${brick.health}/${brick.maxHealth}`, () => drawToughBrick(painter, brick, rowColor))

@@ -1,4 +1,4 @@
-import { computeDecay, oscillate } from '@/components/games/scene/animation'
+import { computeDecay, computeOscillation } from '@/components/games/scene/animation'
 import { computeShake, drawBanner, drawBurst, drawEffects, drawFlash, drawFloatingText, drawRing } from '@/components/games/scene/effects'
 import { drawMeter } from '@/components/games/scene/meter'
 import { getEffectAgeMs } from '@/components/games/scene/scene'
@@ -73,7 +73,7 @@ function drawBarrier(painter: Painter, { state, ambientMs }: Frame): void {
   const danger = lowestRowIndex === -1 ? 0 : computeProgress(getRowBottomY(state.wall, lowestRowIndex), barrierY - 4 * cellHeight, barrierY - cellHeight)
   if (danger > 0) {
     const rect = { x: BRICK_LAYOUT.left, y: barrierY - 120, width: BRICK_LAYOUT.right - BRICK_LAYOUT.left, height: 120 }
-    painter.drawGradientRect(rect, ['#F43F5E00', '#F43F5E'], danger * (0.4 + 0.12 * oscillate(ambientMs, 800)))
+    painter.drawGradientRect(rect, ['#F43F5E00', '#F43F5E'], danger * (0.4 + 0.12 * computeOscillation(ambientMs, 800)))
   }
   state.barrierHealths.forEach((health, columnIndex) => {
     const from = { x: BRICK_LAYOUT.left + columnIndex * cellWidth + 8, y: barrierY + 5 }

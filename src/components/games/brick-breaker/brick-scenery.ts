@@ -1,8 +1,8 @@
-import { computeNoise, oscillate } from '@/components/games/scene/animation'
+import { computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { drawSky, OVERSCAN } from '@/components/games/scene/scenery'
 import { BRICK_LAYOUT } from '@/games/brick-breaker/brick-wall'
-import { interpolate, wrap } from '@/games/math'
+import { computeModulo, interpolate } from '@/games/math'
 
 import type { Painter } from '@/components/games/scene/painter'
 import type { SceneContext } from '@/components/games/scene/scene'
@@ -55,8 +55,8 @@ export function drawBrickBackground(painter: Painter, { viewport, ambientMs }: S
   const color = getLevelColor(levelIndex)
   painter.drawCached(`cavern:${levelIndex}`, () => drawCavern(painter, viewport, color))
   for (let index = 0; index < MOTE_COUNT; index++) {
-    const progress = wrap(ambientMs / interpolate(7000, 13_000, computeNoise(index, 1)) + computeNoise(index, 2), 1)
-    const x = interpolate(left, right, computeNoise(index, 3)) + 12 * oscillate(ambientMs, 4000, index / 5)
+    const progress = computeModulo(ambientMs / interpolate(7000, 13_000, computeNoise(index, 1)) + computeNoise(index, 2), 1)
+    const x = interpolate(left, right, computeNoise(index, 3)) + 12 * computeOscillation(ambientMs, 4000, index / 5)
     painter.drawCircle(x, interpolate(FLOOR_Y, 220, progress), 1 + 1.6 * computeNoise(index, 4), { color: '#E0F2FE', opacity: 0.5 * Math.sin(progress * Math.PI) })
   }
 }

@@ -1,4 +1,4 @@
-import { oscillate } from '@/components/games/scene/animation'
+import { computeOscillation } from '@/components/games/scene/animation'
 import { drawFoxTail } from '@/components/games/scene/fox'
 import { drawFoxHead, FOX_COLORS } from '@/components/games/scene/fox-head'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
@@ -34,7 +34,7 @@ export function drawRunner(painter: Painter, { x, y, leapProgress, expression, a
   const hindAngle = interpolate(-6, 72, extension)
 
   painter.drawGroup({ x, y: y - 32, rotation: pitch, scaleX: 0.96 + 0.12 * extension, scaleY: 1.02 - 0.08 * extension }, () => {
-    painter.drawGroup({ x: -22, y: -4, scaleX: -1, rotation: 26 * extension - pitch + 6 * oscillate(ambientMs, 900) }, () => drawFoxTail(painter))
+    painter.drawGroup({ x: -22, y: -4, scaleX: -1, rotation: 26 * extension - pitch + 6 * computeOscillation(ambientMs, 900) }, () => drawFoxTail(painter))
     drawLeg(painter, 21, frontAngle - 14, '#B8440A')
     drawLeg(painter, -13, hindAngle - 16, '#B8440A')
     painter.drawOval({ x: 0, y: 0, radiusX: 32, radiusY: 18 }, { color: BODY_GRADIENT })

@@ -1,4 +1,4 @@
-import { computeHop, easeOut, oscillate } from '@/components/games/scene/animation'
+import { computeHop, computeOscillation, easeOut } from '@/components/games/scene/animation'
 import { computeShake, drawBanner, drawBurst, drawEffects, drawFlash, drawFloatingText, drawRing } from '@/components/games/scene/effects'
 import { drawFox } from '@/components/games/scene/fox'
 import { drawFoxHead } from '@/components/games/scene/fox-head'
@@ -65,7 +65,7 @@ function drawPickups(painter: Painter, { state, viewport, ambientMs }: Frame): v
   for (let index = firstIndex; getCourseX(state, index) < viewport.right; index++) {
     const pickup = state.pickups[index]
     if (pickup) {
-      const y = getPickupY(pickup) + 4 * oscillate(ambientMs, 1400, index / 5)
+      const y = getPickupY(pickup) + 4 * computeOscillation(ambientMs, 1400, index / 5)
       painter.drawGroup({ x: getCourseX(state, index + 0.5), y }, () => PICKUP_DRAWERS[pickup](painter, ambientMs, index / 7))
     }
   }
@@ -106,7 +106,7 @@ function drawPlayer(painter: Painter, { state, timeMs, ambientMs }: Frame): void
     drawFox(painter, { x, y: groundY - 36 * hop.height, scale: 0.9, pose: 'cheer', stretch: hop.stretch, ambientMs })
   }
   else if (state.isOver) {
-    drawFox(painter, { x: x + 22, y: groundY + 2, scale: 0.9, pose: 'hurt', rotation: 8 + 5 * oscillate(ambientMs, 900), ambientMs })
+    drawFox(painter, { x: x + 22, y: groundY + 2, scale: 0.9, pose: 'hurt', rotation: 8 + 5 * computeOscillation(ambientMs, 900), ambientMs })
   }
   else {
     const isInDanger = state.smoothedLead < DANGER_LEAD || state.pursuer.phase === 'surging'

@@ -1,9 +1,9 @@
-import { computeNoise, easeInOut, oscillate } from '@/components/games/scene/animation'
+import { computeNoise, computeOscillation, easeInOut } from '@/components/games/scene/animation'
 import { mixColors } from '@/components/games/scene/paint-style'
 import { CLOUD_PATH, drawMoon, drawSky, drawStars, getTileOffsets, OVERSCAN } from '@/components/games/scene/scenery'
 import { COURSE_LENGTH, getStageIndex, STAGE_LENGTH } from '@/games/chase/chase-course'
 import { CHASE_LAYOUT } from '@/games/chase/chase-simulation'
-import { computeProgress, FULL_TURN, interpolate, wrap } from '@/games/math'
+import { computeModulo, computeProgress, FULL_TURN, interpolate } from '@/games/math'
 
 import type { Painter } from '@/components/games/scene/painter'
 import type { SceneFrame } from '@/components/games/scene/scene'
@@ -93,7 +93,7 @@ function drawClouds(painter: Painter, frame: Frame): void {
   const color = getLayerColor(frame, 'cloud')
   for (let index = 0; index < 5; index++) {
     const drift = (frame.state.cameraPosition * 4 + frame.ambientMs / 260) * (0.6 + index * 0.12)
-    const x = frame.viewport.left - 110 + wrap(index * 257 - drift, frame.viewport.width + 220)
+    const x = frame.viewport.left - 110 + computeModulo(index * 257 - drift, frame.viewport.width + 220)
     const scale = 0.7 + 0.8 * computeNoise(index, 3)
     painter.drawGroup({ x, y: 50 + index * 66, scaleX: scale * 1.2, scaleY: scale * 0.7 }, () => painter.drawPath(CLOUD_PATH, { color, opacity: 0.2 + 0.07 * index }))
   }
@@ -153,7 +153,7 @@ export function drawChaseForeground(painter: Painter, frame: Frame): void {
     painter.drawGroup({ x, y: frame.viewport.bottom + 10, scale: 1.5 + computeNoise(index, 12) * 0.7 }, () => painter.drawPath(path, color))
   })
   forEachItem(frame, { spacing: 75, parallax: 0.8 }, (index, x) => {
-    const y = 380 + 230 * computeNoise(index, 13) + 10 * oscillate(frame.ambientMs, 2900, computeNoise(index, 14))
-    painter.drawGlow(x, y, 11 + 4 * oscillate(frame.ambientMs, 1100, computeNoise(index, 15)), { color: '#FDE68A', opacity: 0.8 })
+    const y = 380 + 230 * computeNoise(index, 13) + 10 * computeOscillation(frame.ambientMs, 2900, computeNoise(index, 14))
+    painter.drawGlow(x, y, 11 + 4 * computeOscillation(frame.ambientMs, 1100, computeNoise(index, 15)), { color: '#FDE68A', opacity: 0.8 })
   })
 }

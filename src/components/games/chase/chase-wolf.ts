@@ -1,5 +1,5 @@
-import { computeNoise, oscillate } from '@/components/games/scene/animation'
-import { FULL_TURN, wrap } from '@/games/math'
+import { computeNoise, computeOscillation } from '@/components/games/scene/animation'
+import { computeModulo, FULL_TURN } from '@/games/math'
 
 import type { Gradient } from '@/components/games/scene/paint-style'
 import type { Painter } from '@/components/games/scene/painter'
@@ -34,7 +34,7 @@ function drawRimLitPath(painter: Painter, path: string): void {
 
 function drawSmoke(painter: Painter, ambientMs: number): void {
   for (let index = 0; index < SMOKE_PUFF_COUNT; index++) {
-    const progress = wrap(ambientMs / 1700 + index / SMOKE_PUFF_COUNT, 1)
+    const progress = computeModulo(ambientMs / 1700 + index / SMOKE_PUFF_COUNT, 1)
     const x = -90 - 70 * computeNoise(index, 1) - 130 * progress
     const y = -130 - 40 * computeNoise(index, 2) - 110 * progress
     painter.drawCircle(x, y, 26 * (1 - progress) * (0.6 + computeNoise(index, 3)), { color: '#1A0F40', opacity: 0.75 })
@@ -42,7 +42,7 @@ function drawSmoke(painter: Painter, ambientMs: number): void {
 }
 
 function drawHead(painter: Painter, { ferocity, ambientMs }: WolfOptions): void {
-  const jawAngle = 7 + ferocity * (19 + 9 * oscillate(ambientMs, 330))
+  const jawAngle = 7 + ferocity * (19 + 9 * computeOscillation(ambientMs, 330))
   const eyeColor = ferocity > 0.5 ? '#FB4D6D' : '#FDE047'
   painter.drawGroup({ rotation: jawAngle / 2 }, () => painter.drawPath('M0-2L46-6Q36 0 44 8L0 6Z', '#9F1239'))
   painter.drawGroup({ rotation: jawAngle }, () => {

@@ -1,4 +1,4 @@
-import { oscillate } from '@/components/games/scene/animation'
+import { computeOscillation } from '@/components/games/scene/animation'
 import { createVerticalGradient, mixColors } from '@/components/games/scene/paint-style'
 import { formatCount } from '@/domain/format'
 import { getZoneIndex, METRES_PER_LEDGE, SUMMIT_LEDGE_INDEX } from '@/games/climbing/climbing-course'
@@ -52,8 +52,8 @@ function drawCamp(painter: Painter, palette: ZonePalette, ledgeIndex: number): v
 }
 
 function drawCampfire(painter: Painter, ambientMs: number): void {
-  painter.drawGlow(84, -16, 60, { color: '#FB923C', opacity: 0.55 + 0.1 * oscillate(ambientMs, 310) })
-  painter.drawGroup({ x: 84, y: -5, scale: 0.75, scaleY: 1 + 0.12 * oscillate(ambientMs, 260), rotation: 5 * oscillate(ambientMs, 470) }, () => {
+  painter.drawGlow(84, -16, 60, { color: '#FB923C', opacity: 0.55 + 0.1 * computeOscillation(ambientMs, 310) })
+  painter.drawGroup({ x: 84, y: -5, scale: 0.75, scaleY: 1 + 0.12 * computeOscillation(ambientMs, 260), rotation: 5 * computeOscillation(ambientMs, 470) }, () => {
     painter.drawPath(FLAME_PATH, '#F97316')
     painter.drawGroup({ scale: 0.58 }, () => painter.drawPath(FLAME_PATH, '#FEF08A'))
   })
@@ -62,7 +62,7 @@ function drawCampfire(painter: Painter, ambientMs: number): void {
 function drawSummit(painter: Painter, palette: ZonePalette, ambientMs: number): void {
   painter.drawGroup({ x: -112 }, () => drawPine(painter, '#1E4E79', '#FFFFFF'))
   painter.drawLine({ x: 76, y: 0 }, { x: 76, y: -140 }, { color: '#E2E8F0', strokeWidth: 5 })
-  painter.drawGroup({ x: 78, y: -138, scaleX: 1 + 0.08 * oscillate(ambientMs, 600), rotation: 3 * oscillate(ambientMs, 900) }, () => {
+  painter.drawGroup({ x: 78, y: -138, scaleX: 1 + 0.08 * computeOscillation(ambientMs, 600), rotation: 3 * computeOscillation(ambientMs, 900) }, () => {
     painter.drawPath('M0 0Q20-8 38 2T76 4L62 24L76 44Q56 52 38 42T0 42Z', '#F97316')
   })
   drawTerrace(painter, palette)
@@ -98,10 +98,10 @@ export function drawLedges(painter: Painter, frame: ClimbingFrame): void {
   for (let index = Math.min(SUMMIT_LEDGE_INDEX, Math.ceil(topHeight)); index >= Math.max(0, bottomHeight - 2); index--) {
     const ledge = state.ledges[index]
     const strain = index === state.ledgeIndex && ledge.kind === 'crumbling' ? Math.min(1, (state.timeMs - state.moveTimeMs) / CRUMBLE_DELAY_MS) : 0
-    painter.drawGroup({ x: ledge.x + 4 * strain * oscillate(ambientMs, 80), y: getCourseY(index) }, () => {
+    painter.drawGroup({ x: ledge.x + 4 * strain * computeOscillation(ambientMs, 80), y: getCourseY(index) }, () => {
       drawLedge(painter, ledge, index, ambientMs)
       if (ledge.hasGem)
-        painter.drawGroup({ y: -28 + 4 * oscillate(ambientMs, 1200, index / 3) }, () => painter.drawCached('climbing-gem', () => drawGem(painter)))
+        painter.drawGroup({ y: -28 + 4 * computeOscillation(ambientMs, 1200, index / 3) }, () => painter.drawCached('climbing-gem', () => drawGem(painter)))
     })
   }
 }

@@ -1,4 +1,4 @@
-import { computeHop, easeOut, oscillate } from '@/components/games/scene/animation'
+import { computeHop, computeOscillation, easeOut } from '@/components/games/scene/animation'
 import { computeShake, drawBanner, drawBurst, drawEffects, drawFloatingText, drawRing, TEXT_OUTLINE_COLOR } from '@/components/games/scene/effects'
 import { drawFox } from '@/components/games/scene/fox'
 import { drawSky } from '@/components/games/scene/scenery'
@@ -88,7 +88,7 @@ function drawClimber(painter: Painter, frame: ClimbingFrame): void {
 }
 
 function drawSwimmer(painter: Painter, { state, ambientMs }: ClimbingFrame): void {
-  painter.drawGroup({ x: state.ledges[state.ledgeIndex].x, y: -16 + 4 * oscillate(ambientMs, 1100), rotation: 7 * oscillate(ambientMs, 1500) }, () => {
+  painter.drawGroup({ x: state.ledges[state.ledgeIndex].x, y: -16 + 4 * computeOscillation(ambientMs, 1100), rotation: 7 * computeOscillation(ambientMs, 1500) }, () => {
     drawFox(painter, { x: 0, y: 18, scale: FOX_SCALE, pose: 'hurt', ambientMs })
     painter.drawRect({ x: -40, y: -12, width: 80, height: 22, cornerRadius: 11 }, '#EF4444')
     painter.drawPath('M-26-12H-12V10H-26ZM12-12H26V10H12Z', '#FFFFFF')

@@ -1,9 +1,9 @@
-import { computeNoise, oscillate } from '@/components/games/scene/animation'
+import { computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { createVerticalGradient, mixColors } from '@/components/games/scene/paint-style'
 import { CLOUD_PATH, drawSky, drawStars, OVERSCAN } from '@/components/games/scene/scenery'
 import { getZoneIndex, LEDGES_PER_ZONE, SUMMIT_LEDGE_INDEX } from '@/games/climbing/climbing-course'
 import { getCourseY, LEDGE_SPACING } from '@/games/climbing/climbing-simulation'
-import { computeProgress, interpolate, wrap } from '@/games/math'
+import { computeModulo, computeProgress, interpolate } from '@/games/math'
 
 import type { Painter } from '@/components/games/scene/painter'
 import type { SceneFrame } from '@/components/games/scene/scene'
@@ -50,7 +50,7 @@ export function getVisibleHeights({ state, viewport }: ClimbingFrame): [number, 
 
 function drawAurora(painter: Painter, { ambientMs }: ClimbingFrame, opacity: number): void {
   ['#34D399', '#A78BFA', '#22D3EE'].forEach((color, index) => {
-    painter.drawGroup({ x: 50 * oscillate(ambientMs, 9000, index / 3), y: 130 + 95 * index, rotation: -14 + 5 * index }, () => {
+    painter.drawGroup({ x: 50 * computeOscillation(ambientMs, 9000, index / 3), y: 130 + 95 * index, rotation: -14 + 5 * index }, () => {
       painter.drawPath(AURORA_PATH, { color: createVerticalGradient(-190, 20, [`${color}00`, `${color}80`]), opacity, isAdditive: true })
     })
   })
@@ -82,8 +82,8 @@ export function drawBackdrop(painter: Painter, frame: ClimbingFrame): void {
   })
   painter.drawGroup({ x: 400, y: 500 + 260 * progress, scaleX: -1 }, () => painter.drawPath(RANGE_PATH, mixColors(rangeColor, '#0F2447', 0.3)))
   for (let index = 0; index < 6; index++) {
-    const x = (index % 2 === 0 ? 14 : 376) + 26 * oscillate(ambientMs, 14_000, computeNoise(index, 1))
-    const y = viewport.top + wrap(index * 170 + state.cameraHeight * 20, 1020)
+    const x = (index % 2 === 0 ? 14 : 376) + 26 * computeOscillation(ambientMs, 14_000, computeNoise(index, 1))
+    const y = viewport.top + computeModulo(index * 170 + state.cameraHeight * 20, 1020)
     painter.drawGroup({ x, y, scale: 0.7 + 0.5 * computeNoise(index, 2) }, () => painter.drawPath(CLOUD_PATH, { color: '#FFFFFF', opacity: 0.85 - 0.65 * night }))
   }
 }
@@ -167,7 +167,7 @@ export function drawCliff(painter: Painter, frame: ClimbingFrame): void {
   const endHeight = Math.min(topHeight + OVERSCAN / LEDGE_SPACING, SUMMIT_LEDGE_INDEX)
   for (let tileIndex = Math.floor((bottomHeight - 1) / LEDGES_PER_TILE); tileIndex * LEDGES_PER_TILE < endHeight; tileIndex++) {
     const zoneIndex = getZoneIndex(tileIndex * LEDGES_PER_TILE)
-    const variantIndex = wrap(tileIndex, TILE_VARIANT_COUNT)
+    const variantIndex = computeModulo(tileIndex, TILE_VARIANT_COUNT)
     painter.drawGroup({ y: getCourseY(tileIndex * LEDGES_PER_TILE) }, () => {
       painter.drawCached(`climbing-cliff:${zoneIndex}:${variantIndex}`, () => drawCliffTile(painter, zoneIndex, variantIndex))
     })
@@ -181,8 +181,8 @@ export function drawSnowfall(painter: Painter, { state, viewport, ambientMs }: C
     return
   for (let index = 0; index < 26; index++) {
     const depth = 0.5 + computeNoise(index, 21)
-    const x = viewport.left + wrap(viewport.width * computeNoise(index, 22) - ambientMs * 0.03 * depth, viewport.width)
-    const y = viewport.top + wrap(viewport.height * computeNoise(index, 23) + (ambientMs * 0.06 + state.cameraHeight * 50) * depth, viewport.height)
+    const x = viewport.left + computeModulo(viewport.width * computeNoise(index, 22) - ambientMs * 0.03 * depth, viewport.width)
+    const y = viewport.top + computeModulo(viewport.height * computeNoise(index, 23) + (ambientMs * 0.06 + state.cameraHeight * 50) * depth, viewport.height)
     painter.drawCircle(x, y, 2 * depth, '#FFFFFFB3')
   }
 }

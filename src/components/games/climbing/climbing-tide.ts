@@ -1,8 +1,8 @@
-import { computeNoise, oscillate } from '@/components/games/scene/animation'
+import { computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { drawTiledLayer } from '@/components/games/scene/scenery'
 import { LEDGE_SPACING } from '@/games/climbing/climbing-simulation'
-import { computeProgress, wrap } from '@/games/math'
+import { computeModulo, computeProgress } from '@/games/math'
 
 import { CAMERA_ANCHOR_Y, CENTRE_X } from './climbing-scenery'
 
@@ -27,8 +27,8 @@ function getTideY({ state, timeMs }: ClimbingFrame): number {
 }
 
 function drawSharkFin(painter: Painter, ambientMs: number): void {
-  const heading = oscillate(ambientMs, 7000, 0.25) < 0 ? -1 : 1
-  painter.drawGroup({ x: CENTRE_X + 140 * oscillate(ambientMs, 7000), y: 2, scaleX: heading }, () => {
+  const heading = computeOscillation(ambientMs, 7000, 0.25) < 0 ? -1 : 1
+  painter.drawGroup({ x: CENTRE_X + 140 * computeOscillation(ambientMs, 7000), y: 2, scaleX: heading }, () => {
     painter.drawPath('M-22 10Q-12-14-20-40Q14-30 26 10Z', '#334155')
     painter.drawPath('M-20-40Q14-30 26 10H17Q10-22-20-40Z', '#64748B')
   })
@@ -36,8 +36,8 @@ function drawSharkFin(painter: Painter, ambientMs: number): void {
 
 function drawFish(painter: Painter, ambientMs: number): void {
   ['#FDBA74', '#FDE047', '#F9A8D4', '#5EEAD4'].forEach((color, index) => {
-    const x = wrap(ambientMs * (0.03 + 0.008 * index) + 150 * index, 520) - 65
-    painter.drawGroup({ x, y: 100 + 42 * index + 6 * oscillate(ambientMs, 1900, index / 4) }, () => {
+    const x = computeModulo(ambientMs * (0.03 + 0.008 * index) + 150 * index, 520) - 65
+    painter.drawGroup({ x, y: 100 + 42 * index + 6 * computeOscillation(ambientMs, 1900, index / 4) }, () => {
       painter.drawPath('M18 0Q4-16-12-2L-22-10V10L-12 2Q4 16 18 0Z', color)
       painter.drawCircle(9, -2, 1.8, '#082F49')
     })
@@ -54,7 +54,7 @@ export function drawTide(painter: Painter, frame: ClimbingFrame, drawSwimmer: ()
         drawSharkFin(painter, ambientMs)
         drawSwimmer()
       }
-      painter.drawGroup({ y: offsetY + 4 * oscillate(ambientMs, 1700, index / 3), scaleY: swell }, () => {
+      painter.drawGroup({ y: offsetY + 4 * computeOscillation(ambientMs, 1700, index / 3), scaleY: swell }, () => {
         drawTiledLayer(painter, viewport, { key: `climbing-wave:${index}`, tileWidth: WAVE_TILE_WIDTH, offsetX: ambientMs * speed + 40 * index }, () => {
           painter.drawPath(`${CREST_PATH}H131V420H0Z`, { color: createVerticalGradient(-10, 220, colors) })
           painter.drawPath(CREST_PATH, { color: foamColor, strokeWidth: 5 })
@@ -63,7 +63,7 @@ export function drawTide(painter: Painter, frame: ClimbingFrame, drawSwimmer: ()
     })
     drawFish(painter, ambientMs)
     for (let index = 0; index < 9; index++) {
-      const y = 260 - wrap(ambientMs * 0.04 + 220 * computeNoise(index, 31), 220)
+      const y = 260 - computeModulo(ambientMs * 0.04 + 220 * computeNoise(index, 31), 220)
       painter.drawCircle(390 * computeNoise(index, 32), y, 2 + 4 * computeNoise(index, 33), { color: '#BAE6FD', opacity: 0.45, strokeWidth: 1.5 })
     }
   })

@@ -1,8 +1,8 @@
-import { computeDecay, computeHop, computeNoise, oscillate } from '@/components/games/scene/animation'
+import { computeDecay, computeHop, computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { drawFox } from '@/components/games/scene/fox'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { isSuperFuelTime, PUMP_POSITION, ROCKET_POSITION } from '@/games/launch/launch-simulation'
-import { computeProgress, wrap } from '@/games/math'
+import { computeModulo, computeProgress } from '@/games/math'
 
 import { FUEL_COLOR } from './launch-rocket'
 
@@ -67,7 +67,7 @@ export function drawExhaustCloud(painter: Painter, { state, timeMs, ambientMs }:
   if (strength === 0 || state.fuel === 0)
     return
   for (let index = 0; index < 20; index++) {
-    const progress = wrap(ambientMs / 1400 + index / 20, 1)
+    const progress = computeModulo(ambientMs / 1400 + index / 20, 1)
     const x = ROCKET_POSITION.x + (index % 2 === 0 ? -1 : 1) * (24 + 170 * progress * Math.sqrt(strength))
     const radius = strength * (24 + 26 * computeNoise(index, 1)) * Math.sin(Math.PI * progress ** 0.7)
     painter.drawCircle(x, GROUND_Y - radius * computeNoise(index, 2), radius, index % 3 === 0 ? '#DDD6FE' : '#FFF7ED')
@@ -85,7 +85,7 @@ export function drawLaunchPad(painter: Painter, frame: LaunchFrame, offsetY: num
       drawTower(painter)
       drawGround(painter)
     })
-    painter.drawGlow(324, 248, 26, { color: '#F87171', opacity: 0.6 + 0.4 * oscillate(ambientMs, 1200) })
+    painter.drawGlow(324, 248, 26, { color: '#F87171', opacity: 0.6 + 0.4 * computeOscillation(ambientMs, 1200) })
     painter.drawCircle(324, 248, 4.5, '#FECACA')
     drawPump(painter, frame)
   })

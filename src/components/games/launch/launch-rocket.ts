@@ -1,4 +1,4 @@
-import { computeDecay, easeInOut, oscillate } from '@/components/games/scene/animation'
+import { computeDecay, computeOscillation, easeInOut } from '@/components/games/scene/animation'
 import { drawFoxHead } from '@/components/games/scene/fox-head'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { FULL_TANK_FUEL, ROCKET_POSITION, STAGE_COUNT } from '@/games/launch/launch-simulation'
@@ -89,7 +89,7 @@ function drawFlames(painter: Painter, { state, timeMs, ambientMs }: LaunchFrame)
   const kick = computeDecay(timeMs - state.lastInputTimeMs, 520)
   const colors = FLAME_COLORS[state.stages[state.stageIndex].ignition === 'perfect' ? 1 : 0]
   STAGE_NOZZLES[state.stageIndex].forEach(({ x, y, width }, index) => {
-    const length = width * (4.5 + 5 * kick + 0.5 * oscillate(ambientMs, 90, index / 3))
+    const length = width * (4.5 + 5 * kick + 0.5 * computeOscillation(ambientMs, 90, index / 3))
     painter.drawGlow(x, y + 30, width * (4 + 2 * kick), { color: colors[1], opacity: 0.75 })
     painter.drawGroup({ x, y: y - 2, scaleX: width, scaleY: length }, () => {
       painter.drawPath(FLAME_PATH, { color: createVerticalGradient(0, 1.1, colors) })
@@ -121,8 +121,8 @@ export function drawRocket(painter: Painter, frame: LaunchFrame): void {
   const flight = easeInOut(computeProgress(state.distance, 0, 30))
   // The camera pulls back to show the flames of the whole stack, and closes in as it sheds stages.
   const attachedFraction = 1 - computeProgress(state.timeMs, state.stages[1].burnEndMs, state.stages[2].burnEndMs)
-  const rumble = state.phase === 'burn' || (state.phase === 'countdown' && state.fuel > 0) ? 1.3 * oscillate(ambientMs, 67) : 0
-  const placement = { x: ROCKET_POSITION.x + rumble + 9 * flight * oscillate(ambientMs, 4300), y: ROCKET_POSITION.y - 22 * flight * attachedFraction, scale: 1 - 0.26 * flight * attachedFraction, rotation: 2.5 * flight * oscillate(ambientMs, 4300, 0.25) }
+  const rumble = state.phase === 'burn' || (state.phase === 'countdown' && state.fuel > 0) ? 1.3 * computeOscillation(ambientMs, 67) : 0
+  const placement = { x: ROCKET_POSITION.x + rumble + 9 * flight * computeOscillation(ambientMs, 4300), y: ROCKET_POSITION.y - 22 * flight * attachedFraction, scale: 1 - 0.26 * flight * attachedFraction, rotation: 2.5 * flight * computeOscillation(ambientMs, 4300, 0.25) }
   painter.drawGroup(placement, () => {
     if (state.phase === 'burn')
       drawFlames(painter, frame)

@@ -3,7 +3,7 @@ import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { CLOUD_PATH, drawSky, drawStars } from '@/components/games/scene/scenery'
 import { MILESTONES } from '@/games/launch/launch-milestones'
 import { ROCKET_POSITION } from '@/games/launch/launch-simulation'
-import { computeProgress, wrap } from '@/games/math'
+import { computeModulo, computeProgress } from '@/games/math'
 
 import { LANDMARK_DRAWERS } from './launch-landmarks'
 
@@ -20,7 +20,7 @@ const STREAK_COUNT = 30
 
 function drawNebulae(painter: Painter, { state, viewport }: LaunchFrame, opacity: number): void {
   NEBULA_COLORS.forEach((color, index) => {
-    const y = viewport.top - 300 + wrap(index * 500 + 14 * Math.sqrt(state.distance), 1500)
+    const y = viewport.top - 300 + computeModulo(index * 500 + 14 * Math.sqrt(state.distance), 1500)
     painter.drawGlow(index % 2 === 0 ? 50 : 350, y, 300, { color, opacity: 0.4 * opacity })
   })
 }
@@ -32,7 +32,7 @@ function drawSpeedStreaks(painter: Painter, { state, viewport, isReducedMotion }
   for (let index = 0; index < STREAK_COUNT; index++) {
     const depth = 0.3 + computeNoise(index, 41)
     const x = viewport.left + viewport.width * computeNoise(index, 42)
-    const y = viewport.top + wrap(2000 * computeNoise(index, 43) + depth * 38 * state.distance ** 0.75, viewport.height + 120)
+    const y = viewport.top + computeModulo(2000 * computeNoise(index, 43) + depth * 38 * state.distance ** 0.75, viewport.height + 120)
     painter.drawLine({ x, y }, { x, y: y - depth * 4.5 * Math.sqrt(state.speed) }, { color: '#DBEAFE', opacity: 0.45 * depth, strokeWidth: 1.8 * depth })
   }
 }
@@ -69,7 +69,7 @@ export function drawLaunchSky(painter: Painter, frame: LaunchFrame): void {
   drawNebulae(painter, frame, space)
   drawStars(painter, frame, space < 0.5 ? 420 : 1100)
   for (let index = 0; index < 4 && state.distance < 120; index++) {
-    const x = viewport.left - 80 + wrap(index * 170 + ambientMs * 0.006, viewport.width + 160)
+    const x = viewport.left - 80 + computeModulo(index * 170 + ambientMs * 0.006, viewport.width + 160)
     painter.drawGroup({ x, y: 420 - 130 * index + 11 * state.distance, scale: 1.1 - 0.12 * index }, () => painter.drawPath(CLOUD_PATH, '#FBCFE84D'))
   }
   drawEarth(painter, state.distance)

@@ -1,7 +1,7 @@
 import { computeDecay, computeNoise } from '@/components/games/scene/animation'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { OVERSCAN } from '@/components/games/scene/scenery'
-import { computeProgress, wrap } from '@/games/math'
+import { computeModulo, computeProgress } from '@/games/math'
 import { getSectionKind, TARGET_POSITION } from '@/games/rhythm/rhythm-simulation'
 
 import { computeBeatPulse, getBeatPosition, HORIZON_Y } from './rhythm-stage'
@@ -52,7 +52,7 @@ function drawBeatLines(painter: Painter, frame: RhythmFrame, palette: RhythmPale
   const beatPosition = frame.isReducedMotion ? 0 : getBeatPosition(frame)
   const pulse = computeBeatPulse(frame)
   for (let index = 2 * VISIBLE_BEAT_COUNT; index >= 0; index--) {
-    const beatsAhead = (index - wrap(2 * beatPosition, 1)) / 2
+    const beatsAhead = (index - computeModulo(2 * beatPosition, 1)) / 2
     const { y, scale } = projectBeat(beatsAhead)
     const opacity = computeProgress(beatsAhead, VISIBLE_BEAT_COUNT, VISIBLE_BEAT_COUNT - 1)
     painter.drawLine({ x: frame.viewport.left, y }, { x: frame.viewport.right, y }, { color: palette.neon, opacity: 0.28 * opacity, strokeWidth: 1.6 * scale })

@@ -1,8 +1,8 @@
-import { computeNoise, oscillate } from '@/components/games/scene/animation'
+import { computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { drawFox } from '@/components/games/scene/fox'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { drawSky, drawStars } from '@/components/games/scene/scenery'
-import { clamp, computeProgress, interpolate, wrap } from '@/games/math'
+import { clamp, computeModulo, computeProgress, interpolate } from '@/games/math'
 import { getMultiplier, getSectionKind, TARGET_POSITION } from '@/games/rhythm/rhythm-simulation'
 
 import type { FoxPose } from '@/components/games/scene/fox'
@@ -42,7 +42,7 @@ export function getBeatPosition({ state, timeMs }: RhythmFrame): number {
 
 /** 1 on each beat, falling to 0 before the next. Zero under reduced motion. */
 export function computeBeatPulse(frame: RhythmFrame): number {
-  return frame.isReducedMotion ? 0 : (1 - wrap(getBeatPosition(frame), 1)) ** 3
+  return frame.isReducedMotion ? 0 : (1 - computeModulo(getBeatPosition(frame), 1)) ** 3
 }
 
 function drawSun(painter: Painter, frame: RhythmFrame, palette: RhythmPalette): void {
@@ -64,7 +64,7 @@ function drawSearchlights(painter: Painter, frame: RhythmFrame, palette: RhythmP
   for (let index = 0; index < getMultiplier(frame.state.combo); index++) {
     const color = createVerticalGradient(-520, 0, [`${palette.note}00`, index % 2 === 0 ? `${palette.note}70` : '#FFFFFF55'])
     for (const side of [-1, 1]) {
-      const rotation = side * (4 + 7 * index + 20 * oscillate(sweep, 8, index * 0.23))
+      const rotation = side * (4 + 7 * index + 20 * computeOscillation(sweep, 8, index * 0.23))
       painter.drawGroup({ x: CENTRE_X + side * (165 - 24 * index), y: HORIZON_Y, rotation }, () => {
         painter.drawPath('M-3 0L-40-520H40L3 0Z', { color, isAdditive: true })
       })
@@ -154,7 +154,7 @@ function drawDancer(painter: Painter, frame: RhythmFrame): void {
   const beatPosition = getBeatPosition(frame)
   const nextBeatMs = Math.ceil(beatPosition) * state.beatDurationMs
   const isSkipping = getSectionKind(state, nextBeatMs + 1) === 'countIn' || state.notes.some(note => Math.abs(note.timeMs - nextBeatMs) < 1)
-  const phase = wrap(beatPosition, 1)
+  const phase = computeModulo(beatPosition, 1)
   const height = isSkipping ? 4 * phase * (1 - phase) : 0
   painter.drawOval({ x: CENTRE_X, y: STAGE_Y, radiusX: 30 - 10 * height, radiusY: 4 }, '#00000066')
   drawFox(painter, {

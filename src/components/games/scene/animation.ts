@@ -7,7 +7,7 @@ export function computeNoise(index: number, channel = 0): number {
 }
 
 /** A sine wave from -1 to 1. `phase` is in turns. */
-export function oscillate(timeMs: number, periodMs: number, phase = 0): number {
+export function computeOscillation(timeMs: number, periodMs: number, phase = 0): number {
   return Math.sin((timeMs / periodMs + phase) * FULL_TURN)
 }
 

@@ -1,6 +1,6 @@
 import { FULL_TURN } from '@/games/math'
 
-import { oscillate } from './animation'
+import { computeOscillation } from './animation'
 
 import type { Expression, HeadOptions } from './face'
 import type { Gradient } from './paint-style'
@@ -79,11 +79,11 @@ export function drawCharacter(painter: Painter, character: Character, options: C
 
 function drawFigure(painter: Painter, character: Character, { pose = 'idle', expression, ambientMs, stretch = 0, gazeX, ropePhase }: CharacterOptions): void {
   const rig = ropePhase === undefined ? RIGS[pose] : { ...RIGS[pose], hand: ROPE_HAND }
-  const breath = oscillate(ambientMs, 2400)
+  const breath = computeOscillation(ambientMs, 2400)
   const isSitting = pose === 'sit'
 
   painter.drawGroup({ y: isSitting ? SEAT_HEIGHT : 0 }, () => {
-    painter.drawGroup({ x: 10, y: -24, rotation: 7 * oscillate(ambientMs, 1300) + 90 * stretch }, () => character.drawTail?.(painter))
+    painter.drawGroup({ x: 10, y: -24, rotation: 7 * computeOscillation(ambientMs, 1300) + 90 * stretch }, () => character.drawTail?.(painter))
     painter.drawCached(`${character.id}-body:${pose}:${ropePhase === undefined}`, () => drawBody(painter, character, rig, isSitting))
     painter.drawGroup({ y: -72 + breath, rotation: 1.5 * breath }, () => character.drawHead(painter, { expression: expression ?? rig.expression, ambientMs, gazeX, stretch }))
   })

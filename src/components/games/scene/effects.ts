@@ -1,7 +1,7 @@
 import { formatCount } from '@/domain/format'
 import { computeProgress, FULL_TURN, interpolate } from '@/games/math'
 
-import { computeDecay, computeNoise, easeOut, easeOutBack, oscillate } from './animation'
+import { computeDecay, computeNoise, computeOscillation, easeOut, easeOutBack } from './animation'
 import { getEffectAgeMs } from './scene'
 
 import type { Painter } from './painter'
@@ -143,5 +143,5 @@ export function computeShake(frame: SceneFrame, amplitudes: Record<string, numbe
     return { x: 0, y: 0 }
   const amplitude = Math.max(0, ...Object.entries(amplitudes)
     .map(([type, typeAmplitude]) => typeAmplitude * computeDecay(getEffectAgeMs(frame, type), SHAKE_DURATION_MS)))
-  return { x: amplitude * oscillate(frame.timeMs, 71), y: amplitude * oscillate(frame.timeMs, 53, 0.3) }
+  return { x: amplitude * computeOscillation(frame.timeMs, 71), y: amplitude * computeOscillation(frame.timeMs, 53, 0.3) }
 }

@@ -1,4 +1,4 @@
-import { oscillate } from './animation'
+import { computeOscillation } from './animation'
 
 import type { Painter } from './painter'
 
@@ -30,7 +30,7 @@ const OPEN_MOUTH_PATH = 'M-6 16Q0 18 6 16Q5 24 0 24T-6 16Z'
 
 export function drawHead(painter: Painter, art: HeadArt, { expression, ambientMs, gazeX = 0 }: HeadOptions): void {
   const isBlinking = ambientMs % BLINK_PERIOD_MS > BLINK_PERIOD_MS - BLINK_DURATION_MS
-  painter.drawGroup({ x: gazeX < 0 ? 30 : -30, y: -12, scaleX: gazeX < 0 ? -1 : 1, rotation: 12 * oscillate(ambientMs, 520) }, () => {
+  painter.drawGroup({ x: gazeX < 0 ? 30 : -30, y: -12, scaleX: gazeX < 0 ? -1 : 1, rotation: 12 * computeOscillation(ambientMs, 520) }, () => {
     painter.drawPath('M0 0Q-9-9-19-6L-15-1Q-8-2 0 1ZM0 0Q-10 0-16 9L-10 10Q-6 4 0 2Z', art.ribbonColor)
   })
   painter.drawCached(`${art.id}-head`, () => art.drawSkull(painter))

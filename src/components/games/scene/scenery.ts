@@ -1,6 +1,6 @@
-import { interpolate, wrap } from '@/games/math'
+import { computeModulo, interpolate } from '@/games/math'
 
-import { computeNoise, oscillate } from './animation'
+import { computeNoise, computeOscillation } from './animation'
 import { SPARKLE_PATH } from './effects'
 
 import type { Gradient } from './paint-style'
@@ -35,7 +35,7 @@ export function drawStars(painter: Painter, { viewport, ambientMs }: SceneContex
     }
   })
   for (let index = 0; index < TWINKLING_STAR_COUNT; index++) {
-    const scale = 3.4 + 1.8 * oscillate(ambientMs, 2200 + 170 * index, computeNoise(index, 14))
+    const scale = 3.4 + 1.8 * computeOscillation(ambientMs, 2200 + 170 * index, computeNoise(index, 14))
     painter.drawGroup({ ...getPosition(index), scale }, () => painter.drawPath(SPARKLE_PATH, '#FFFFFFD9'))
   }
 }
@@ -54,7 +54,7 @@ export interface TiledLayer {
 /** The left edge of each tile that is on screen, for a layer that has scrolled `offsetX` to the left. */
 export function getTileOffsets(viewport: Viewport, tileWidth: number, offsetX: number): number[] {
   const left = viewport.left - OVERSCAN
-  const firstX = left - wrap(left + offsetX, tileWidth)
+  const firstX = left - computeModulo(left + offsetX, tileWidth)
   return Array.from({ length: Math.ceil((viewport.right + OVERSCAN - firstX) / tileWidth) }, (_, index) => firstX + index * tileWidth)
 }
 

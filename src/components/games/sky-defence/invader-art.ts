@@ -1,4 +1,4 @@
-import { computeDecay, oscillate } from '@/components/games/scene/animation'
+import { computeDecay, computeOscillation } from '@/components/games/scene/animation'
 import { createVerticalGradient, mixColors } from '@/components/games/scene/paint-style'
 import { INVADER_TYPES } from '@/games/sky-defence/sky-invaders'
 
@@ -67,14 +67,14 @@ export function drawInvader(painter: Painter, invader: Invader, timeMs: number, 
   const { kind, x, y, swayPhase } = invader
   const { radius, swayPeriodMs, swayDistance } = INVADER_TYPES[kind]
   const hit = computeDecay(timeMs - invader.lastHitMs, HIT_FLASH_MS)
-  const bankAngle = 9 * swayDistance / radius * oscillate(timeMs, swayPeriodMs, swayPhase + 0.25)
+  const bankAngle = 9 * swayDistance / radius * computeOscillation(timeMs, swayPeriodMs, swayPhase + 0.25)
   const lights = kind === 'armoured' ? LIGHTS.armoured.slice(0, invader.health) : LIGHTS[kind]
 
   painter.drawGlow(x, y + radius * 0.45, radius * 1.9, { color: INVADER_COLORS[kind], opacity: 0.6 })
   painter.drawGroup({ x, y: y - 6 * hit, rotation: bankAngle, scale: kind === 'darter' ? 1.25 : 1 }, () => {
     painter.drawCached(`invader:${kind}`, () => HULL_DRAWERS[kind](painter))
     lights.forEach(([lightX, lightY], index) => {
-      painter.drawCircle(lightX, lightY, 2.2 + radius / 30, { color: '#FEF9C3', opacity: 0.75 + 0.25 * oscillate(ambientMs, 700, -index / 4) })
+      painter.drawCircle(lightX, lightY, 2.2 + radius / 30, { color: '#FEF9C3', opacity: 0.75 + 0.25 * computeOscillation(ambientMs, 700, -index / 4) })
     })
   })
   if (hit > 0)

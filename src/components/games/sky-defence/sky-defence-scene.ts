@@ -1,4 +1,4 @@
-import { computeDecay, oscillate } from '@/components/games/scene/animation'
+import { computeDecay, computeOscillation } from '@/components/games/scene/animation'
 import { computeShake, drawBanner, drawBurst, drawEffects, drawFlash, drawFloatingText, drawRing, TEXT_OUTLINE_COLOR } from '@/components/games/scene/effects'
 import { drawMeter } from '@/components/games/scene/meter'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
@@ -69,7 +69,7 @@ function drawShield(painter: Painter, { state, viewport, ambientMs }: Frame): vo
   const lowestY = Math.max(0, ...state.invaders.map(invader => invader.y))
   const isThreatened = lowestY > cityY - 110
   const color = isThreatened ? '#FB7185' : ENERGY_COLOR
-  const opacity = isThreatened ? 0.75 + 0.25 * oscillate(ambientMs, 600) : 0.55
+  const opacity = isThreatened ? 0.75 + 0.25 * computeOscillation(ambientMs, 600) : 0.55
   const dome = { x: 195, y: cityY + 214, radiusX: viewport.width * 1.1, radiusY: 204 }
   painter.drawOval(dome, { color, opacity: 0.25 * opacity, strokeWidth: 12, isAdditive: true })
   painter.drawOval(dome, { color, opacity, strokeWidth: 2.5, isAdditive: true })

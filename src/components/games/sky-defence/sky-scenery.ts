@@ -1,7 +1,7 @@
-import { computeNoise, oscillate } from '@/components/games/scene/animation'
+import { computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { CLOUD_PATH, drawMoon, drawSky, drawStars, OVERSCAN } from '@/components/games/scene/scenery'
-import { interpolate, wrap } from '@/games/math'
+import { computeModulo, interpolate } from '@/games/math'
 
 import type { Painter, Rect } from '@/components/games/scene/painter'
 import type { SceneContext } from '@/components/games/scene/scene'
@@ -69,10 +69,10 @@ export function drawSkyBackground(painter: Painter, context: SceneContext, alarm
   drawStars(painter, context, 460)
   drawMoon(painter, 316, Math.max(90, viewport.top + 236), 40)
   for (let index = 0; index < 4; index++) {
-    const x = viewport.left - 120 + wrap(index * 190 + ambientMs / (140 + 50 * index), viewport.width + 240)
+    const x = viewport.left - 120 + computeModulo(index * 190 + ambientMs / (140 + 50 * index), viewport.width + 240)
     painter.drawGroup({ x, y: 180 + 84 * index, scaleX: 1.3 + 0.15 * index, scaleY: 0.8 }, () => painter.drawPath(CLOUD_PATH, '#C7D2FE17'))
   }
   for (const [x, phase] of [[60, 0], [330, 0.4]])
-    painter.drawGroup({ x, y: 600, rotation: 24 * oscillate(ambientMs, 9000, phase + 0.1) }, () => painter.drawPath('M-4 0L-52-520H52L4 0Z', { color: BEAM_GRADIENT, isAdditive: true }))
+    painter.drawGroup({ x, y: 600, rotation: 24 * computeOscillation(ambientMs, 9000, phase + 0.1) }, () => painter.drawPath('M-4 0L-52-520H52L4 0Z', { color: BEAM_GRADIENT, isAdditive: true }))
   painter.drawCached('city', () => SKYLINES.forEach(skyline => drawSkyline(painter, viewport, skyline)))
 }

@@ -1,4 +1,4 @@
-import { computeDecay, oscillate } from '@/components/games/scene/animation'
+import { computeDecay, computeOscillation } from '@/components/games/scene/animation'
 import { computeShake, drawBurst, drawEffects, drawFlash, drawFloatingText, drawRing, TEXT_OUTLINE_COLOR } from '@/components/games/scene/effects'
 import { clamp, interpolate } from '@/games/math'
 import { AIRCRAFT_X, CRATE_DURATION_MS, CRATE_OPEN_Y, DUEL_DURATION_MS, getAircraftY, getHealthPercent, isCrateFalling, MAX_HEALTH, SHOT_FLIGHT_MS, STREAK_PER_SHIELD } from '@/games/versus/aircraft-duel-simulation'
@@ -72,7 +72,7 @@ function drawCrate(painter: Painter, { state, ambientMs }: DuelFrame): void {
   const progress = (state.timeMs - state.crateTimesMs[0]) / CRATE_DURATION_MS
   const rightLead = clamp(state.aircraft[1].cratePullCount - state.aircraft[0].cratePullCount, -4, 4)
   const canopyColor = rightLead === 0 ? '#F43F5E' : SIDE_STYLES[rightLead < 0 ? 0 : 1].color
-  painter.drawGroup({ x: ARENA_CENTRE.x + 12 * rightLead, y: interpolate(60, CRATE_OPEN_Y, progress), rotation: 7 * oscillate(ambientMs, 1500) }, () => {
+  painter.drawGroup({ x: ARENA_CENTRE.x + 12 * rightLead, y: interpolate(60, CRATE_OPEN_Y, progress), rotation: 7 * computeOscillation(ambientMs, 1500) }, () => {
     painter.drawPath('M-42-52L-18-16M42-52L18-16M-14-52L-6-16M14-52L6-16', { color: '#FFFFFFCC', strokeWidth: 1.5 })
     painter.drawPath('M-44-50C-40-98 40-98 44-50Q29-60 15-50Q0-60-15-50Q-29-60-44-50Z', canopyColor)
     painter.drawPath('M-15-50Q-14-78 0-86Q14-78 15-50Q0-60-15-50Z', '#FFFFFF')

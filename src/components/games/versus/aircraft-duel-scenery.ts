@@ -1,4 +1,4 @@
-import { computeNoise, oscillate } from '@/components/games/scene/animation'
+import { computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { CLOUD_PATH, drawSky, drawTiledLayer, OVERSCAN } from '@/components/games/scene/scenery'
 import { ARENA_CENTRE } from '@/games/versus/versus-match'
@@ -36,7 +36,7 @@ export function drawDuelScenery(painter: Painter, { viewport, ambientMs }: Scene
   })
   painter.drawGradientRect({ x: viewport.left - OVERSCAN, y: HORIZON_Y, width: viewport.width + 2 * OVERSCAN, height: viewport.bottom + OVERSCAN - HORIZON_Y }, SEA_COLORS)
   for (let index = 0; index < 7; index++) {
-    const halfWidth = 56 - 5 * index + 10 * oscillate(ambientMs, 2600, computeNoise(index, 1))
+    const halfWidth = 56 - 5 * index + 10 * computeOscillation(ambientMs, 2600, computeNoise(index, 1))
     const y = HORIZON_Y + 6 + index * 11
     painter.drawLine({ x: ARENA_CENTRE.x - halfWidth, y }, { x: ARENA_CENTRE.x + halfWidth, y }, { color: '#FEF3C7', opacity: 0.75 - 0.09 * index, strokeWidth: 3.5 })
   }

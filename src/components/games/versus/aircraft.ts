@@ -1,7 +1,7 @@
-import { computeDecay, computeNoise, oscillate } from '@/components/games/scene/animation'
+import { computeDecay, computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { drawFoxHead } from '@/components/games/scene/fox-head'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
-import { computeProgress, wrap } from '@/games/math'
+import { computeModulo, computeProgress } from '@/games/math'
 import { AIRCRAFT_X, getAircraftY, MAX_HEALTH, SHIELD_STRENGTH } from '@/games/versus/aircraft-duel-simulation'
 import { mirrorX, VERSUS_SIDES } from '@/games/versus/versus-match'
 
@@ -56,7 +56,7 @@ function getPilotExpression({ state, timeMs }: DuelFrame, playerIndex: PlayerInd
 function drawSmokeTrail(painter: Painter, ambientMs: number, healthFraction: number): void {
   const damage = computeProgress(healthFraction, 0.6, 0.1)
   for (let index = 0; index < 9; index++) {
-    const progress = wrap(ambientMs / 900 + index / 9, 1)
+    const progress = computeModulo(ambientMs / 900 + index / 9, 1)
     const y = -22 * progress * damage + 10 * (computeNoise(index, 2) - 0.5)
     painter.drawCircle(-70 - 150 * progress, y, 4 + (7 + 16 * damage) * progress, { color: damage > 0 ? '#3F3550' : '#FFFFFF', opacity: 0.6 * (1 - progress) })
   }
@@ -83,11 +83,11 @@ export function drawAircraft(painter: Painter, frame: DuelFrame, playerIndex: Pl
   painter.drawGroup({ x: mirrorX(AIRCRAFT_X, playerIndex), y, scaleX: playerIndex === 0 ? 1 : -1 }, () => {
     painter.drawGroup({ x: 90 * dive - 7 * recoil, y: 330 * dive ** 2, rotation: pitch - 4 * hit + 70 * dive }, () => {
       drawSmokeTrail(painter, ambientMs, aircraft.health / MAX_HEALTH)
-      painter.drawGroup({ x: -22, y: -10, rotation: 9 * oscillate(ambientMs, 240) }, () => painter.drawPath('M0 0Q-14-12-36-8L-31-2L-38 3Q-14 0 0 6Z', '#E11D48'))
+      painter.drawGroup({ x: -22, y: -10, rotation: 9 * computeOscillation(ambientMs, 240) }, () => painter.drawPath('M0 0Q-14-12-36-8L-31-2L-38 3Q-14 0 0 6Z', '#E11D48'))
       painter.drawGroup({ x: -10, y: -22, scale: 0.62 }, () => drawFoxHead(painter, { expression: getPilotExpression(frame, playerIndex), ambientMs, gazeX: 1 }))
       painter.drawCached(`aircraft:${playerIndex}`, () => drawAirframe(painter, side))
       painter.drawOval({ x: 68, y: 1, radiusX: 5, radiusY: 36 }, '#FFFFFF55')
-      painter.drawOval({ x: 68, y: 1, radiusX: 2.6, radiusY: 8 + 28 * Math.abs(oscillate(ambientMs, 130)) }, '#3F2A1A')
+      painter.drawOval({ x: 68, y: 1, radiusX: 2.6, radiusY: 8 + 28 * Math.abs(computeOscillation(ambientMs, 130)) }, '#3F2A1A')
       if (recoil > 0)
         painter.drawGlow(84, 0, 44, { color: '#F59E0B', opacity: recoil, isAdditive: false })
       if (aircraft.shield > 0 && !isDefeated)

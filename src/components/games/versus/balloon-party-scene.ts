@@ -1,4 +1,4 @@
-import { computeDecay, computeHop, easeOutBack, oscillate } from '@/components/games/scene/animation'
+import { computeDecay, computeHop, computeOscillation, easeOutBack } from '@/components/games/scene/animation'
 import { drawBanner, drawBurst, drawEffects, drawFlash, drawFloatingText, drawRing, TEXT_OUTLINE_COLOR } from '@/components/games/scene/effects'
 import { drawFox } from '@/components/games/scene/fox'
 import { computeProgress, interpolate } from '@/games/math'
@@ -40,7 +40,7 @@ const EFFECT_DRAWERS: EffectDrawers = {
   goldenPop: (painter, effect) => drawPop(painter, effect, GOLDEN_COLOR),
   escape: (painter, effect) => {
     const progress = computeProgress(effect.ageMs, 0, 1100)
-    const placement = { x: effect.x + 50 * oscillate(effect.ageMs, 480), y: NOZZLE_POSITION.y - 420 * progress, rotation: 35 * oscillate(effect.ageMs, 480, 0.25), scale: 1.1 * (1 - progress) }
+    const placement = { x: effect.x + 50 * computeOscillation(effect.ageMs, 480), y: NOZZLE_POSITION.y - 420 * progress, rotation: 35 * computeOscillation(effect.ageMs, 480, 0.25), scale: 1.1 * (1 - progress) }
     painter.drawGroup(placement, () => drawBalloon(painter, GOLDEN_COLOR))
   },
   frenzy: (painter, effect) => drawBanner(painter, { ...effect, x: ARENA_CENTRE.x, y: 128, label: 'Double points!' }, { color: '#FDE047', size: 52 }),
@@ -85,7 +85,7 @@ function drawCurrentBalloon(painter: Painter, { state, timeMs, ambientMs }: Part
   const shownAir = air - 1 + easeOutBack(computeProgress(timeMs - lastPumpTimeMs, 0, INFLATION_DURATION_MS))
   const fullness = Math.max(0, shownAir) / (balloon.pumpCount - 1)
   const scale = interpolate(BALLOON_SCALE_RANGE[0], BALLOON_SCALE_RANGE[1] * (0.6 + 0.05 * balloon.pumpCount), fullness)
-  const rotation = 3 * oscillate(ambientMs, 1900, playerIndex / 2) + (fullness > 0.9 ? 1.5 * oscillate(ambientMs, 90) : 0)
+  const rotation = 3 * computeOscillation(ambientMs, 1900, playerIndex / 2) + (fullness > 0.9 ? 1.5 * computeOscillation(ambientMs, 90) : 0)
   const x = mirrorX(NOZZLE_POSITION.x, playerIndex)
   painter.drawGroup({ x, y: NOZZLE_POSITION.y, scale, rotation }, () => {
     if (balloon.isGolden)

@@ -1,7 +1,7 @@
-import { computeNoise, oscillate } from '@/components/games/scene/animation'
+import { computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { drawSky, drawStars } from '@/components/games/scene/scenery'
-import { FULL_TURN, wrap } from '@/games/math'
+import { computeModulo, FULL_TURN } from '@/games/math'
 import { ARENA_CENTRE } from '@/games/versus/versus-match'
 
 import { BALLOON_COLORS, drawBalloon } from './balloon'
@@ -54,7 +54,7 @@ function drawGarlands(painter: Painter): void {
       painter.drawPath(`M0 0Q${GARLAND_SPAN / 2} 76 ${GARLAND_SPAN} 0`, { color: '#E9D5FF99', strokeWidth: 1.5 })
       for (let index = 1; index < 10; index++) {
         const fraction = index / 10
-        const color = LIGHT_COLORS[wrap(index + spanIndex, LIGHT_COLORS.length)]
+        const color = LIGHT_COLORS[computeModulo(index + spanIndex, LIGHT_COLORS.length)]
         painter.drawGroup({ x: GARLAND_SPAN * fraction, y: 152 * fraction * (1 - fraction), rotation: 34 * (1 - 2 * fraction) }, () => {
           if (index % 2 === 1)
             return painter.drawPath('M-10 0H10L0 22Z', `${color}CC`)
@@ -71,8 +71,8 @@ export function drawPartyScenery(painter: Painter, context: SceneContext): void 
   drawSky(painter, viewport, SKY_COLORS)
   drawStars(painter, context, 220)
   for (let index = 0; index < 8; index++) {
-    const x = viewport.left + viewport.width * (index + 0.5) / 8 + 10 * oscillate(ambientMs, 4000, index / 5)
-    const y = 350 - wrap(ambientMs * 0.014 + 420 * computeNoise(index, 3), 420)
+    const x = viewport.left + viewport.width * (index + 0.5) / 8 + 10 * computeOscillation(ambientMs, 4000, index / 5)
+    const y = 350 - computeModulo(ambientMs * 0.014 + 420 * computeNoise(index, 3), 420)
     painter.drawGroup({ x, y, scale: 0.15 }, () => drawBalloon(painter, BALLOON_COLORS[index % BALLOON_COLORS.length]))
   }
   drawFerrisWheel(painter, ambientMs)

@@ -45,9 +45,9 @@ export function WorkoutSummary({ workout, isRecovered }: { workout: Workout, isR
   const leave = useLeaveGuard(true, () => setIsConfirmingDiscard(true))
 
   // Interval setup lies beneath its workout, but it is not where the user wants to be afterwards.
-  const close = (): void => leave(workout.mode === 'interval' ? () => router.dismissTo('/') : goBack)
+  const closeSummary = (): void => leave(workout.mode === 'interval' ? () => router.dismissTo('/') : goBack)
 
-  function save(): void {
+  function saveWorkout(): void {
     try {
       saveDraftWorkout(workout)
     }
@@ -56,13 +56,13 @@ export function WorkoutSummary({ workout, isRecovered }: { workout: Workout, isR
       return setHasSaveFailed(true)
     }
     showToast('Workout saved')
-    close()
+    closeSummary()
   }
 
-  function discard(): void {
+  function discardWorkout(): void {
     setIsConfirmingDiscard(false)
     discardDraft(workout.id)
-    close()
+    closeSummary()
   }
 
   const footer = (
@@ -70,7 +70,7 @@ export function WorkoutSummary({ workout, isRecovered }: { workout: Workout, isR
       {hasSaveFailed && <Banner icon="alert-circle" tint="rose" title="Couldn’t save this workout" message="Your phone may be out of space. Free some up, then try again." />}
       <View style={styles.actions}>
         <Button label="Discard" variant="secondary" onPress={() => setIsConfirmingDiscard(true)} />
-        <Button label="Save" style={styles.save} onPress={save} />
+        <Button label="Save" style={styles.save} onPress={saveWorkout} />
       </View>
     </>
   )
@@ -95,7 +95,7 @@ export function WorkoutSummary({ workout, isRecovered }: { workout: Workout, isR
         message={`Your ${formatQuantity(workout.jumps, 'jump')} won’t be saved.`}
         confirmLabel="Discard workout"
         cancelLabel="Keep it"
-        onConfirm={discard}
+        onConfirm={discardWorkout}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
     </View>

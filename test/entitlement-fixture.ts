@@ -12,14 +12,14 @@ export function flushPromises(): Promise<void> {
 }
 
 /** A phone with the fake store. Each `launch` opens the entitlement store on the same storage and starts its refresh task. */
-export function createEntitlementRig() {
+export function createEntitlementFixture() {
   const clock = createManualClock(Date.parse('2027-01-11T12:00:00Z'))
   const networkStatus = createStandInNetworkStatus()
   const billing = createFakeBilling({ clock, networkStatus, createId: () => crypto.randomUUID(), accountStorage: createMemoryStorage() })
   const services = { appActivity: createStandInAppActivity(), billing, clock, networkStatus, storage: createMemoryStorage() }
   let stopTask = () => {}
 
-  async function launch() {
+  async function launchApp() {
     stopTask()
     const context = { services, stores: { entitlement: createEntitlementStore(services.storage, clock) } }
     stopTask = startEntitlementRefresh(context)
@@ -27,5 +27,5 @@ export function createEntitlementRig() {
     return { context, entitlement: context.stores.entitlement }
   }
 
-  return { ...services, launch }
+  return { ...services, launch: launchApp }
 }
