@@ -1,3 +1,4 @@
+import { CaloriePreview } from '@/components/onboarding/calorie-preview'
 import { QuestionStep } from '@/components/onboarding/question-step'
 import { WelcomeStep } from '@/components/onboarding/welcome-step'
 import { SourceChoiceList } from '@/components/profile/source-choice-list'
@@ -14,7 +15,7 @@ import type { ReactNode } from 'react'
 const BUTTON_LABELS = { welcome: 'Get started', body: 'Continue', source: 'Let’s jump' } as const
 
 export default function OnboardingScreen(): ReactNode {
-  const { stepIndex, answers, weightError, updateAnswers, goToPreviousStep, completeStep } = useOnboarding()
+  const { stepIndex, answers, weightKg, weightError, updateAnswers, goToPreviousStep, completeStep } = useOnboarding()
   const step = ONBOARDING_STEPS[stepIndex]
   const footer = <Button label={BUTTON_LABELS[step]} onPress={completeStep} />
 
@@ -29,6 +30,7 @@ export default function OnboardingScreen(): ReactNode {
             <UnitSystemControl value={answers.unitSystem} onChange={unitSystem => updateAnswers({ unitSystem })} />
             <WeightField unitSystem={answers.unitSystem} value={answers.weightText} error={weightError} onChangeText={weightText => updateAnswers({ weightText })} />
           </Card>
+          <CaloriePreview weightKg={weightKg} />
         </QuestionStep>
       )}
       {step === 'source' && (

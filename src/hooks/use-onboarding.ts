@@ -21,6 +21,8 @@ export interface OnboardingAnswers {
 export interface Onboarding {
   stepIndex: number
   answers: OnboardingAnswers
+  /** `null` while the typed weight is blank or invalid. */
+  weightKg: number | null
   weightError: string | undefined
   updateAnswers: (changes: Partial<OnboardingAnswers>) => void
   goToPreviousStep: () => void
@@ -65,6 +67,7 @@ export function useOnboarding(): Onboarding {
   return {
     stepIndex,
     answers,
+    weightKg: weight.data ?? null,
     weightError: isErrorVisible ? weight.error?.issues[0].message : undefined,
     updateAnswers: changes => setAnswers({ ...answers, ...changes }),
     goToPreviousStep: () => setStepIndex(stepIndex - 1),

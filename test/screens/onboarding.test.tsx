@@ -22,6 +22,14 @@ describe('onboarding', () => {
     expect(stores.profile.getState()).toMatchObject({ unitSystem: 'metric', weightKg: 72.5, defaultSource: 'rearCam' })
   })
 
+  it('previews the calories for the typed weight', async () => {
+    await renderBodyStep()
+
+    fireEvent.changeText(screen.getByLabelText('Body weight'), '60')
+
+    expect(screen.getByText('118 kcal')).toBeOnTheScreen()
+  })
+
   it('opens Home without a weight', async () => {
     await renderBodyStep()
 

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { FlatList } from 'react-native'
 
 import packageLicences from '@/assets/licences.json'
+import { LicenceListHeader } from '@/components/legal/licence-list-header'
 import { AppText } from '@/components/ui/app-text'
 import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
@@ -22,10 +23,10 @@ export default function LicencesScreen(): ReactNode {
       <FlatList
         data={LICENCES}
         keyExtractor={licence => licence.name}
-        ListHeaderComponent={<AppText color="textSecondary" style={{ padding: spacing.xs }}>Skipline is built with this open-source work.</AppText>}
+        ListHeaderComponent={<LicenceListHeader projectCount={LICENCES.length} />}
         renderItem={({ item }) => (
           <Card style={{ paddingVertical: 0 }}>
-            <ListRow title={item.name} subtitle={item.licence} onPress={item.text === '' ? undefined : () => setOpenLicence(item)} />
+            <ListRow icon="package-variant-closed" tint={item.licence.startsWith('MIT') ? 'sky' : 'violet'} title={item.name} subtitle={item.licence} onPress={item.text === '' ? undefined : () => setOpenLicence(item)} />
           </Card>
         )}
         contentContainerStyle={[useListContentStyle(), { gap: spacing.sm }]}

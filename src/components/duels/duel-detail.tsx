@@ -1,8 +1,9 @@
 import { useIsFocused, useRouter } from 'expo-router'
 import { StyleSheet, View } from 'react-native'
 
-import { ListSkeleton, RequestErrorView } from '@/components/account/request-states'
+import { RequestErrorView } from '@/components/account/request-error-view'
 import { Confetti } from '@/components/ui/confetti'
+import { ListSkeleton } from '@/components/ui/list-skeleton'
 import { Screen } from '@/components/ui/screen'
 import { StateView } from '@/components/ui/state-view'
 import { canWithdrawDuel, isDuelOpen } from '@/domain/duels/local-duel'
@@ -26,7 +27,7 @@ const styles = StyleSheet.create({
 function MissingDuel({ query }: { query: UseQueryResult }): ReactNode {
   const router = useRouter()
   if (query.isFetching)
-    return <ListSkeleton label="Loading the duel" headerHeight={280} rowCount={2} />
+    return <ListSkeleton label="Loading the duel" columnHeights={[64, 64]} rowCount={0} />
   if (query.isError)
     return <RequestErrorView title="Couldn’t load this duel" query={query} />
   return <StateView pose="tangled" icon="sword-cross" title="We can’t find that duel" message="It may belong to another account, or its other player has left Skipline." action={{ label: 'See your duels', onPress: () => router.dismissTo('/duels') }} />

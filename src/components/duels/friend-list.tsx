@@ -1,10 +1,11 @@
 import { FlatList, StyleSheet } from 'react-native'
 
 import { PlayerAvatar } from '@/components/account/player-avatar'
-import { ListSkeleton, RequestErrorView } from '@/components/account/request-states'
+import { RequestErrorView } from '@/components/account/request-error-view'
 import { AppText } from '@/components/ui/app-text'
 import { Card } from '@/components/ui/card'
 import { IconBadge } from '@/components/ui/icon-badge'
+import { ListSkeleton } from '@/components/ui/list-skeleton'
 import { StateView } from '@/components/ui/state-view'
 import { useFriendsQuery } from '@/hooks/queries/game-service-queries'
 import { useServices } from '@/hooks/use-app-context'

@@ -24,7 +24,7 @@ export function PeriodSwitcher({ unit, label, hasPrevious, hasNext, onStep }: Pe
   useAnnouncement(label)
   return (
     <View style={styles.switcher}>
-      <AppText role="heading" variant={unit === 'year' ? 'display' : 'heading'} maxFontSizeMultiplier={1.25} style={styles.label}>{label}</AppText>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.25} style={styles.label}>{label}</AppText>
       <IconButton icon="chevron-left" label={`Previous ${unit}`} disabled={!hasPrevious} onPress={() => onStep(-1)} />
       <IconButton icon="chevron-right" label={`Next ${unit}`} disabled={!hasNext} onPress={() => onStep(1)} />
     </View>

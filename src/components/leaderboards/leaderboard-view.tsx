@@ -1,8 +1,9 @@
 import { useState } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
-import { ListSkeleton, RequestErrorView } from '@/components/account/request-states'
+import { RequestErrorView } from '@/components/account/request-error-view'
 import { Banner } from '@/components/ui/banner'
+import { ListSkeleton } from '@/components/ui/list-skeleton'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { StateView } from '@/components/ui/state-view'
@@ -35,7 +36,7 @@ const styles = StyleSheet.create({
 /** What the list shows when it has no rows. With one to three players, the podium holds them all. */
 function BoardPlaceholder({ query }: { query: UseQueryResult<Leaderboard> }): ReactNode {
   if (query.data === undefined)
-    return query.isError ? <RequestErrorView title="Couldn’t load the leaderboard" query={query} /> : <ListSkeleton label="Loading the leaderboard" headerHeight={280} rowCount={4} />
+    return query.isError ? <RequestErrorView title="Couldn’t load the leaderboard" query={query} /> : <ListSkeleton label="Loading the leaderboard" columnHeights={[72, 104, 52]} rowCount={4} />
   return query.data.entries.length === 0
     && <StateView icon="podium-gold" title={PERIOD_LABELS[query.data.period].emptyTitle} message="The top spot is free. One workout takes it." />
 }

@@ -15,8 +15,8 @@ interface QuestionStepProps {
 }
 
 const styles = StyleSheet.create({
-  step: { gap: spacing.xl },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+  step: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   text: { flex: 1, gap: spacing.xs, paddingLeft: spacing.xs },
 })
 

@@ -25,10 +25,10 @@ export default function HeatmapScreen(): ReactNode {
       {history.countActiveDates() === 0 && <Banner icon="fire" tint="orange" title="A blank year" message="Every day you jump lights up a square. Save a workout to light the first." />}
       <Card>
         <PeriodSwitcher unit="year" label={String(year)} hasPrevious={year > firstYear} hasNext={year < lastYear} onStep={offset => setYear(year + offset)} />
-        <HeatmapTotals days={months.flatMap(month => month.days)} />
+        <YearGrid months={months} today={today} />
       </Card>
       <Card>
-        <YearGrid months={months} today={today} />
+        <HeatmapTotals days={months.flatMap(month => month.days)} />
       </Card>
     </Screen>
   )

@@ -1,4 +1,4 @@
-import { addMonths, parseISO } from 'date-fns'
+import { addMonths, format, parseISO } from 'date-fns'
 import { Redirect, router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 
@@ -8,6 +8,7 @@ import { MonthCalendar } from '@/components/history/month-calendar'
 import { PeriodSwitcher } from '@/components/history/period-switcher'
 import { Card } from '@/components/ui/card'
 import { Screen } from '@/components/ui/screen'
+import { SectionHeader } from '@/components/ui/section-header'
 import { formatMonthLabel } from '@/domain/date-labels'
 import { computeYearHeatmap, getHeatmapYearRange } from '@/domain/heatmap'
 import { toLocalDate, toLocalMonth } from '@/domain/local-date'
@@ -35,15 +36,18 @@ export default function CalendarScreen(): ReactNode {
       <Card>
         <PeriodSwitcher
           unit="month"
-          label={formatMonthLabel(month)}
+          label={format(firstDay, 'MMM yyyy')}
           hasPrevious={month > `${getHeatmapYearRange(history, today).firstYear}-01`}
           hasNext={month < toLocalMonth(today)}
           onStep={offset => router.setParams({ month: toLocalMonth(toLocalDate(addMonths(firstDay, offset))) })}
         />
         <MonthCalendar heatmapMonth={heatmapMonth} today={today} selectedDate={selectedDay.localDate} onSelect={setPressedDate} />
-        <HeatmapTotals days={days} />
       </Card>
       <DayWorkouts localDate={selectedDay.localDate} />
+      <SectionHeader title={formatMonthLabel(month)} />
+      <Card>
+        <HeatmapTotals days={days} />
+      </Card>
     </Screen>
   )
 }
