@@ -6,7 +6,7 @@ const OUTPUT_PATH = 'src/assets/licences.json'
 /** Dependencies of the server or of the build, which are not in the app. */
 const EXCLUDED_PACKAGE_PATTERN = /^(?:@apple\/|@bacons\/|@mediapipe\/|drizzle|fastify|google-auth|nodemailer|pg$|tsx$|expo-(?:dev-client|build-properties))/
 
-function readManifest(directory: string): { license: string, dependencies: Record<string, string> } {
+function readManifest(directory: string): { license?: string, dependencies: Record<string, string> } {
   return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'))
 }
 
@@ -20,7 +20,7 @@ const licences = Object.keys(readManifest('.').dependencies)
   .filter(name => !EXCLUDED_PACKAGE_PATTERN.test(name))
   .map((name) => {
     const directory = path.join('node_modules', name)
-    return { name, licence: readManifest(directory).license, text: readLicenceText(directory) }
+    return { name, licence: readManifest(directory).license ?? 'Open source', text: readLicenceText(directory) }
   })
 
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(licences, null, 2)}\n`)
