@@ -12,13 +12,13 @@ interface NumeralProps extends Omit<AppTextProps, 'variant' | 'children'> {
 
 /** Advance widths of Inter ExtraBold's tabular figures and punctuation, in em. */
 const DIGIT_WIDTH_EM = 0.65
-const SEPARATOR_WIDTH_EM = 0.28
+const SYMBOL_WIDTHS_EM: Record<string, number> = { ',': 0.28, '.': 0.28, ':': 0.28, '%': 1.05 }
 const LETTER_SPACING_EM = -0.022
 const LINE_HEIGHT_EM = 1.15
 
 /** A large figure that shrinks to fit `maxWidth` and ignores the system text size. */
 export function Numeral({ text, maxFontSize, maxWidth, style, ...textProps }: NumeralProps): ReactNode {
-  const widthEm = [...text].reduce((sum, character) => sum + (/[,.:]/.test(character) ? SEPARATOR_WIDTH_EM : DIGIT_WIDTH_EM), 0)
+  const widthEm = [...text].reduce((sum, character) => sum + (SYMBOL_WIDTHS_EM[character] ?? DIGIT_WIDTH_EM), 0)
   const fontSize = Math.min(maxFontSize, Math.floor(maxWidth / widthEm))
   return (
     <AppText

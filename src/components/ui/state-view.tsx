@@ -26,6 +26,8 @@ interface StateViewProps {
 
 const MAX_ILLUSTRATION_SIZE = 184
 const ILLUSTRATION_HEIGHT_FRACTION = 0.24
+/** On a smaller illustration, as in landscape, the badge would cover the mascot. */
+const MIN_SIZE_FOR_BADGE = 120
 
 const useStyles = createThemedStyles(({ colors }) => ({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
@@ -59,7 +61,7 @@ export function StateView({ pose, icon, title, message, action, secondaryAction,
     <View style={styles.state}>
       <View style={[styles.illustration, { width: size, height: size }]}>
         <Mascot pose={pose} size={size * 0.82} />
-        {icon && <View style={styles.badge}><Icon name={icon} size={24} color={colors.accentText} /></View>}
+        {icon && size >= MIN_SIZE_FOR_BADGE && <View style={styles.badge}><Icon name={icon} size={24} color={colors.accentText} /></View>}
       </View>
       <AppText role="heading" variant="heading" align="center">{title}</AppText>
       <AppText color="textSecondary" align="center" style={styles.message}>{message}</AppText>
