@@ -7,6 +7,7 @@ import type { KeyValueStorage } from '@/services/storage/key-value-storage'
 import type { z } from 'zod'
 
 export type StoredWorkout = Workout | DeletedWorkout
+export type DeviceState = Partial<Pick<Workout, 'healthSynced' | 'cloudState'>>
 
 /** One storage key per workout. The keys hold the date, so listing them builds the index without parsing a record. */
 export interface WorkoutRecords {
@@ -19,6 +20,8 @@ export interface WorkoutRecords {
   /** Reads each workout of the day through `schema`, which may select only some fields. */
   readWorkoutsOnDate: <Value>(localDate: LocalDate, schema: z.ZodType<Value>) => Value[]
   writeRecord: (record: StoredWorkout) => void
+  /** Does nothing for an unknown or damaged record. */
+  writeDeviceState: (id: string, deviceState: DeviceState) => void
 }
 
 const WORKOUT_KEY_PREFIX = 'workout:'
@@ -66,6 +69,22 @@ export function openWorkoutRecords(storage: KeyValueStorage): WorkoutRecords {
     addToIndex(record.id, record.localDate)
   }
 
+  function getRecord(id: string): StoredWorkout | undefined {
+    const localDate = dateById.get(id)
+    return localDate === undefined
+      ? readRecord(storage, TOMBSTONE_KEY_PREFIX + id, deletedWorkoutSchema)
+      : readRecord(storage, getWorkoutKey(localDate, id), workoutSchema)
+  }
+
+  function writeDeviceState(id: string, deviceState: DeviceState): void {
+    const record = getRecord(id)
+    if (record?.deleted)
+      writeRecord({ ...record, ...deviceState })
+    // getRecord has just validated the workout. Validating it again would add a quarter to a first upload.
+    else if (record)
+      storage.set(getWorkoutKey(record.localDate, id), JSON.stringify({ ...record, ...deviceState }))
+  }
+
   for (const key of storage.getAllKeys()) {
     if (key.startsWith(WORKOUT_KEY_PREFIX))
       addToIndex(key.slice(DATE_END_INDEX + 1), key.slice(WORKOUT_KEY_PREFIX.length, DATE_END_INDEX))
@@ -80,12 +99,8 @@ export function openWorkoutRecords(storage: KeyValueStorage): WorkoutRecords {
   }
 
   return {
-    getRecord(id) {
-      const localDate = dateById.get(id)
-      return localDate === undefined
-        ? readRecord(storage, TOMBSTONE_KEY_PREFIX + id, deletedWorkoutSchema)
-        : readRecord(storage, getWorkoutKey(localDate, id), workoutSchema)
-    },
+    getRecord,
+    writeDeviceState,
     getLocalDate: id => dateById.get(id),
     listRecordIds: () => [...dateById.keys(), ...deletedIds],
     listDates: () => [...idsByDate.keys()],

@@ -7,7 +7,7 @@ import { openStatisticsIndex } from './statistics-index'
 import { openWorkoutRecords } from './workout-records'
 
 import type { StatisticsIndex } from './statistics-index'
-import type { StoredWorkout, WorkoutRecords } from './workout-records'
+import type { DeviceState, StoredWorkout, WorkoutRecords } from './workout-records'
 import type { Workout } from '@/domain/workout'
 import type { WorkoutHistory } from '@/domain/workout-history'
 import type { Clock } from '@/services/clock/clock'
@@ -32,7 +32,7 @@ export interface WorkoutStore extends ReadableStore<WorkoutHistory> {
   /** Replaces records unconditionally: the caller resolves conflicts. */
   putRecords: (records: StoredWorkout[], origin: ChangeOrigin) => void
   /** Changes the fields that describe this device. It is not an edit: `updatedAt` stays and no change listener runs. */
-  updateDeviceState: (ids: string[], deviceState: Partial<Pick<Workout, 'healthSynced' | 'cloudState'>>) => void
+  updateDeviceState: (ids: string[], deviceState: DeviceState) => void
   /** A workout or its tombstone. */
   getRecord: WorkoutRecords['getRecord']
   /** Workouts and tombstones. */
@@ -97,8 +97,7 @@ export function createWorkoutStore(storage: KeyValueStorage, clock: Clock): Work
       putRecords([{ id, updatedAt, deleted: true, cloudState: workout.cloudState === 'local' ? 'local' : 'pending' }], 'device')
     },
     updateDeviceState(ids, deviceState) {
-      for (const record of ids.flatMap(id => records.getRecord(id) ?? []))
-        records.writeRecord({ ...record, ...deviceState })
+      ids.forEach(id => records.writeDeviceState(id, deviceState))
       setState(createHistory(records, statistics), true)
     },
     subscribeToChanges(listener) {
