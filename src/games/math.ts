@@ -5,17 +5,17 @@ export interface Point {
 
 export const FULL_TURN = 2 * Math.PI
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value))
 }
 
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateNumber(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction
 }
 
 /** The position of `value` between `start` and `end`, clamped to 0..1. */
 export function computeProgress(value: number, start: number, end: number): number {
-  return clamp((value - start) / (end - start), 0, 1)
+  return clampNumber((value - start) / (end - start), 0, 1)
 }
 
 /** The remainder with the sign of `divisor`, for positions that wrap around. */

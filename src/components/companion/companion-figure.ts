@@ -3,7 +3,7 @@ import { createRopePath, drawCharacter } from '@/components/games/scene/characte
 import { SPARKLE_PATH } from '@/components/games/scene/effects'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { isRevealed } from '@/domain/companion/reveal'
-import { computeProgress, FULL_TURN, interpolate } from '@/games/math'
+import { computeProgress, FULL_TURN, interpolateNumber } from '@/games/math'
 
 import { MYSTERY_PALETTE } from './companions'
 
@@ -34,7 +34,7 @@ function computeCycleHop(phase: number): Hop {
   const flightProgress = computeProgress(phase, CONTACT_FRACTION, 1 - CONTACT_FRACTION)
   const contactDepth = 1 - computeProgress(Math.min(phase, 1 - phase), 0, CONTACT_FRACTION)
   const flightStretch = 0.1 * Math.abs(1 - 2 * flightProgress)
-  return { height: 4 * flightProgress * (1 - flightProgress), stretch: interpolate(flightStretch, -0.15, Math.sin(contactDepth * FULL_TURN / 4)) }
+  return { height: 4 * flightProgress * (1 - flightProgress), stretch: interpolateNumber(flightStretch, -0.15, Math.sin(contactDepth * FULL_TURN / 4)) }
 }
 
 type Posture = Hop & Pick<CharacterOptions, 'pose' | 'expression' | 'ropePhase' | 'rotation' | 'gazeX'>
@@ -57,7 +57,7 @@ function getPosture({ activity, motion, ambientMs }: CompanionFrame): Posture {
 }
 
 function drawSilhouette(painter: Painter, { motion, ambientMs }: CompanionFrame, faceY: number): void {
-  const levelY = interpolate(COLOR_LEVELS.start, COLOR_LEVELS.end, motion.revealFraction)
+  const levelY = interpolateNumber(COLOR_LEVELS.start, COLOR_LEVELS.end, motion.revealFraction)
   painter.drawGroup({ x: ambientMs / 40 % WAVELENGTH - WAVELENGTH / 2, y: levelY }, () => {
     painter.drawPath(`${WAVE_PATH}V-200H-120Z`, { color: SILHOUETTE_GRADIENT })
     painter.drawPath(WAVE_PATH, { color: '#FDE68A', strokeWidth: 1.6 })

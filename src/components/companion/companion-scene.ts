@@ -4,7 +4,7 @@ import { mixColors } from '@/components/games/scene/paint-style'
 import { drawSky, drawStars } from '@/components/games/scene/scenery'
 import { PORTRAIT_WORLD } from '@/components/games/scene/viewport'
 import { isRevealed, REVEAL_JUMP_COUNT } from '@/domain/companion/reveal'
-import { interpolate } from '@/games/math'
+import { interpolateNumber } from '@/games/math'
 
 import { drawCompanionFigure } from './companion-figure'
 import { drawFireflies, drawPlants, drawPodium, drawStageDisc, drawStageGround, drawStageSky } from './companion-scenery'
@@ -41,7 +41,7 @@ function computeTint({ motion }: CompanionFrame): number {
   if (!isRevealed(motion.jumpCount))
     return MAX_MYSTERY_TINT * motion.revealFraction
   const isFirstCelebration = motion.jumpCount < 2 * REVEAL_JUMP_COUNT
-  return isFirstCelebration ? interpolate(1, MAX_MYSTERY_TINT, computeDecay(motion.timeMs - motion.celebrationStartMs, REVEAL_FADE_MS)) : 1
+  return isFirstCelebration ? interpolateNumber(1, MAX_MYSTERY_TINT, computeDecay(motion.timeMs - motion.celebrationStartMs, REVEAL_FADE_MS)) : 1
 }
 
 function drawCelebration(painter: Painter, { motion, companion, isReducedMotion }: CompanionFrame): void {
@@ -55,7 +55,7 @@ function drawCelebration(painter: Painter, { motion, companion, isReducedMotion 
 }
 
 function drawLandingRipple(painter: Painter, { motion, isReducedMotion }: CompanionFrame): void {
-  const spread = interpolate(0.4, 0.96, easeOut(motion.phase))
+  const spread = interpolateNumber(0.4, 0.96, easeOut(motion.phase))
   if (motion.isHopping && !isReducedMotion)
     painter.drawOval({ x: 0, y: 0, radiusX: 66 * spread, radiusY: 13 * spread }, { color: '#FFFFFF', opacity: 0.7 * (1 - motion.phase), strokeWidth: 1.4 })
 }

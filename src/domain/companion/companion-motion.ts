@@ -1,5 +1,5 @@
 import { MAX_STREAK_GAP_MS } from '@/domain/session/workout-timeline'
-import { clamp, computeModulo, interpolate } from '@/games/math'
+import { clampNumber, computeModulo, interpolateNumber } from '@/games/math'
 
 import { REVEAL_JUMP_COUNT } from './reveal'
 
@@ -56,7 +56,7 @@ export function createCompanionMotion(timeMs: number, jumpCount: number): Compan
 export function addCompanionJump(motion: CompanionMotion, jumpMs: number): void {
   const gapMs = jumpMs - motion.lastJumpMs
   if (gapMs > 0 && gapMs <= MAX_STREAK_GAP_MS)
-    motion.periodMs = interpolate(motion.periodMs, gapMs, PERIOD_SMOOTHING)
+    motion.periodMs = interpolateNumber(motion.periodMs, gapMs, PERIOD_SMOOTHING)
   motion.lastJumpMs = jumpMs
   motion.jumpCount += 1
   if (motion.jumpCount % REVEAL_JUMP_COUNT === 0)
@@ -87,9 +87,9 @@ function advanceRope(motion: CompanionMotion, stepMs: number): void {
 /** Changes `motion` in place. Call it once per frame. */
 export function advanceCompanionMotion(motion: CompanionMotion, timeMs: number): void {
   const elapsedMs = timeMs - motion.timeMs
-  const stepMs = clamp(elapsedMs, 0, MAX_STEP_MS)
+  const stepMs = clampNumber(elapsedMs, 0, MAX_STEP_MS)
   advanceHop(motion, stepMs)
   advanceRope(motion, stepMs)
-  motion.revealFraction = interpolate(motion.revealFraction, computeRevealFraction(motion.jumpCount), clamp(elapsedMs / REVEAL_EASING_MS, 0, 1))
+  motion.revealFraction = interpolateNumber(motion.revealFraction, computeRevealFraction(motion.jumpCount), clampNumber(elapsedMs / REVEAL_EASING_MS, 0, 1))
   motion.timeMs = timeMs
 }

@@ -1,4 +1,4 @@
-import { computeProgress, FULL_TURN, interpolate } from '@/games/math'
+import { computeProgress, FULL_TURN, interpolateNumber } from '@/games/math'
 import { createRandom } from '@/games/random'
 import { awardPoints, createBaseState, GAME_STEP_SEC } from '@/games/simulation'
 import { createStreak, expireStreak, extendStreak } from '@/games/streak'
@@ -93,7 +93,7 @@ function crushRow(state: BrickBreakerState, rowIndex: number): void {
 
 function lowerWall(state: BrickBreakerState, lowestRowIndex: number): void {
   const lowestY = getRowBottomY(state.wall, lowestRowIndex)
-  const descentPerSec = interpolate(CATCH_UP.descentPerSec, LEVELS[state.levelIndex].descentPerSec, computeProgress(lowestY, CATCH_UP.startY, CATCH_UP.endY))
+  const descentPerSec = interpolateNumber(CATCH_UP.descentPerSec, LEVELS[state.levelIndex].descentPerSec, computeProgress(lowestY, CATCH_UP.startY, CATCH_UP.endY))
   state.wall.bottomY += descentPerSec * GAME_STEP_SEC
   if (lowestY >= BRICK_LAYOUT.barrierY)
     crushRow(state, lowestRowIndex)

@@ -1,4 +1,4 @@
-import { clamp } from '@/games/math'
+import { clampNumber } from '@/games/math'
 import { createRandom, sampleChance, sampleInteger, sampleRange } from '@/games/random'
 
 export const LEDGES_PER_ZONE = 70
@@ -33,7 +33,7 @@ export interface Ledge {
 }
 
 export function getZoneIndex(ledgeIndex: number): number {
-  return clamp(Math.floor(ledgeIndex / LEDGES_PER_ZONE), 0, CLIMBING_ZONES.length - 1)
+  return clampNumber(Math.floor(ledgeIndex / LEDGES_PER_ZONE), 0, CLIMBING_ZONES.length - 1)
 }
 
 /** Ledges zigzag up the cliff. A rest ledge starts each zone. */

@@ -1,4 +1,4 @@
-import { clamp } from '@/games/math'
+import { clampNumber } from '@/games/math'
 import { createRandom, sampleInteger } from '@/games/random'
 import { createBaseState } from '@/games/simulation'
 
@@ -65,7 +65,7 @@ export function computeAccuracy({ hitCount, offBeatCount, notes }: RhythmState):
 
 export function getSectionKind(state: RhythmState, timeMs: number): SectionKind {
   const barIndex = Math.floor(timeMs / (BEATS_PER_BAR * state.beatDurationMs))
-  return state.barKinds[clamp(barIndex, 0, state.barKinds.length - 1)]
+  return state.barKinds[clampNumber(barIndex, 0, state.barKinds.length - 1)]
 }
 
 function createNotes(track: RhythmTrack, seed: number): RhythmNote[] {

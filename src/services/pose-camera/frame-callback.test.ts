@@ -140,17 +140,17 @@ describe('worklet compilation', () => {
   })
 
   it('detects a missing directive two calls deep', () => {
-    const inner = () => 1
-    function middle() {
+    const getConstant = () => 1
+    function callLeaf() {
       'worklet'
-      return inner()
+      return getConstant()
     }
-    function outer() {
+    function callBranch() {
       'worklet'
-      return middle()
+      return callLeaf()
     }
 
-    expect(findNonWorkletCaptures(outer, [])).toEqual(['middle.inner'])
+    expect(findNonWorkletCaptures(callBranch, [])).toEqual(['callLeaf.getConstant'])
   })
 
   it('counts jumps in a separate runtime, from the compiled code and copies of its captures', () => {

@@ -1,4 +1,4 @@
-import { clamp } from '@/games/math'
+import { clampNumber } from '@/games/math'
 
 import type { WorkoutSession } from './workout-session'
 import type { CancelTimer, Clock } from '@/services/clock/clock'
@@ -25,7 +25,7 @@ export function startMusicSync(track: MusicTrack, session: Pick<WorkoutSession, 
   function correctDrift(): void {
     const lagMs = session.getClockMs() - track.getPositionMs()
     if (isFirstCheckAfterSeek)
-      seekLatencyMs = clamp(seekLatencyMs + lagMs, 0, MAX_SEEK_LATENCY_MS)
+      seekLatencyMs = clampNumber(seekLatencyMs + lagMs, 0, MAX_SEEK_LATENCY_MS)
     isFirstCheckAfterSeek = false
     if (Math.abs(lagMs) > MAX_DRIFT_MS)
       seekToClock()

@@ -2,7 +2,7 @@ import { computeNoise, computeOscillation } from '@/components/games/scene/anima
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { drawSky, OVERSCAN } from '@/components/games/scene/scenery'
 import { BRICK_LAYOUT } from '@/games/brick-breaker/brick-wall'
-import { computeModulo, interpolate } from '@/games/math'
+import { computeModulo, interpolateNumber } from '@/games/math'
 
 import type { Painter } from '@/components/games/scene/painter'
 import type { SceneContext } from '@/components/games/scene/scene'
@@ -55,9 +55,9 @@ export function drawBrickBackground(painter: Painter, { viewport, ambientMs }: S
   const color = getLevelColor(levelIndex)
   painter.drawCached(`cavern:${levelIndex}`, () => drawCavern(painter, viewport, color))
   for (let index = 0; index < MOTE_COUNT; index++) {
-    const progress = computeModulo(ambientMs / interpolate(7000, 13_000, computeNoise(index, 1)) + computeNoise(index, 2), 1)
-    const x = interpolate(left, right, computeNoise(index, 3)) + 12 * computeOscillation(ambientMs, 4000, index / 5)
-    painter.drawCircle(x, interpolate(FLOOR_Y, 220, progress), 1 + 1.6 * computeNoise(index, 4), { color: '#E0F2FE', opacity: 0.5 * Math.sin(progress * Math.PI) })
+    const progress = computeModulo(ambientMs / interpolateNumber(7000, 13_000, computeNoise(index, 1)) + computeNoise(index, 2), 1)
+    const x = interpolateNumber(left, right, computeNoise(index, 3)) + 12 * computeOscillation(ambientMs, 4000, index / 5)
+    painter.drawCircle(x, interpolateNumber(FLOOR_Y, 220, progress), 1 + 1.6 * computeNoise(index, 4), { color: '#E0F2FE', opacity: 0.5 * Math.sin(progress * Math.PI) })
   }
 }
 

@@ -2,7 +2,7 @@ import { computeOscillation } from '@/components/games/scene/animation'
 import { drawFoxTail } from '@/components/games/scene/fox'
 import { drawFoxHead, FOX_COLORS } from '@/components/games/scene/fox-head'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
-import { interpolate } from '@/games/math'
+import { interpolateNumber } from '@/games/math'
 
 import type { FoxExpression } from '@/components/games/scene/fox-head'
 import type { Painter } from '@/components/games/scene/painter'
@@ -30,8 +30,8 @@ function drawLeg(painter: Painter, x: number, rotation: number, color: string): 
 export function drawRunner(painter: Painter, { x, y, leapProgress, expression, ambientMs }: RunnerOptions): void {
   const extension = Math.sin(leapProgress * Math.PI)
   const pitch = -24 * Math.sin(leapProgress * 2 * Math.PI)
-  const frontAngle = interpolate(4, -74, extension)
-  const hindAngle = interpolate(-6, 72, extension)
+  const frontAngle = interpolateNumber(4, -74, extension)
+  const hindAngle = interpolateNumber(-6, 72, extension)
 
   painter.drawGroup({ x, y: y - 32, rotation: pitch, scaleX: 0.96 + 0.12 * extension, scaleY: 1.02 - 0.08 * extension }, () => {
     painter.drawGroup({ x: -22, y: -4, scaleX: -1, rotation: 26 * extension - pitch + 6 * computeOscillation(ambientMs, 900) }, () => drawFoxTail(painter))

@@ -6,7 +6,7 @@ import { drawMeter } from '@/components/games/scene/meter'
 import { COURSE_LENGTH, STAGES } from '@/games/chase/chase-course'
 import { MAX_LEAD } from '@/games/chase/chase-pursuer'
 import { CHASE_LAYOUT, getFoxX, getPickupY } from '@/games/chase/chase-simulation'
-import { computeProgress, interpolate } from '@/games/math'
+import { computeProgress, interpolateNumber } from '@/games/math'
 
 import { PICKUP_DRAWERS } from './chase-pickups'
 import { drawRunner } from './chase-runner'
@@ -90,7 +90,7 @@ function drawFinishLine(painter: Painter, { state, viewport, ambientMs }: Frame)
 function drawPursuer(painter: Painter, { state, timeMs, ambientMs }: Frame): void {
   const { pursuer } = state
   const retreat = state.hasEscaped ? 420 * easeOut(computeProgress(timeMs - state.timeMs, 0, 1400)) : 0
-  const x = interpolate(getFoxX(state) - 24, WOLF_MIN_X, state.smoothedLead / MAX_LEAD) - retreat
+  const x = interpolateNumber(getFoxX(state) - 24, WOLF_MIN_X, state.smoothedLead / MAX_LEAD) - retreat
   const isAttacking = pursuer.phase === 'warning' || (state.isOver && !state.hasEscaped)
   const ferocity = isAttacking ? 1 : computeProgress(pursuer.speedFactor, 0.8, 1.3)
   drawWolf(painter, { x, y: groundY + 2, stridePhase: state.isOver ? 0 : timeMs / 520, ferocity, ambientMs })

@@ -3,7 +3,7 @@ import { mixColors } from '@/components/games/scene/paint-style'
 import { CLOUD_PATH, drawMoon, drawSky, drawStars, getTileOffsets, OVERSCAN } from '@/components/games/scene/scenery'
 import { COURSE_LENGTH, getStageIndex, STAGE_LENGTH } from '@/games/chase/chase-course'
 import { CHASE_LAYOUT } from '@/games/chase/chase-simulation'
-import { computeModulo, computeProgress, FULL_TURN, interpolate } from '@/games/math'
+import { computeModulo, computeProgress, FULL_TURN, interpolateNumber } from '@/games/math'
 
 import type { Painter } from '@/components/games/scene/painter'
 import type { SceneFrame } from '@/components/games/scene/scene'
@@ -77,7 +77,7 @@ function drawSkyAndLights(painter: Painter, frame: Frame): void {
     if (blend < 2)
       drawSky(painter, viewport, SKIES[1], Math.min(1, 2 - blend))
     drawStars(painter, frame, 340)
-    drawMoon(painter, 292, interpolate(520, 250, computeProgress(progress, 0.55, 0.76)), 52)
+    drawMoon(painter, 292, interpolateNumber(520, 250, computeProgress(progress, 0.55, 0.76)), 52)
   }
   if (blend < 1)
     drawSky(painter, viewport, SKIES[0], 1 - blend)
@@ -114,7 +114,7 @@ function forEachItem({ viewport, state }: Frame, { spacing, parallax }: { spacin
 function drawProps(painter: Painter, frame: Frame, layer: { spacing: number, parallax: number, y: number, scale: number, color: string }): void {
   forEachItem(frame, layer, (index, x) => {
     const props = STAGE_PROPS[getStageIndex(Math.max(0, (index * layer.spacing - 390) / layer.parallax / leapLength))]
-    const scale = layer.scale * interpolate(0.7, 1.15, computeNoise(index, 5))
+    const scale = layer.scale * interpolateNumber(0.7, 1.15, computeNoise(index, 5))
     painter.drawGroup({ x, y: layer.y, scale }, () => painter.drawPath(props[Math.floor(computeNoise(index, 6) * props.length)], layer.color))
   })
 }

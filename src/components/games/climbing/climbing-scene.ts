@@ -4,7 +4,7 @@ import { drawFox } from '@/components/games/scene/fox'
 import { drawSky } from '@/components/games/scene/scenery'
 import { CLIMBING_ZONES, getZoneIndex, SUMMIT_LEDGE_INDEX } from '@/games/climbing/climbing-course'
 import { getCourseY, isResting, STEADY_JUMPS_PER_LEAP, WAVE_WARNING_MS } from '@/games/climbing/climbing-simulation'
-import { clamp, computeProgress, interpolate } from '@/games/math'
+import { clampNumber, computeProgress, interpolateNumber } from '@/games/math'
 
 import { drawLedges } from './climbing-ledges'
 import { CAMERA_ANCHOR_Y, CENTRE_X, drawBackdrop, drawCliff, drawSnowfall, ZONE_PALETTES } from './climbing-scenery'
@@ -55,8 +55,8 @@ const SCREEN_EFFECT_DRAWERS: EffectDrawers = {
 function getClimberPosition({ state }: ClimbingFrame, ageMs: number): Point {
   const progress = computeProgress(ageMs, 0, MOVE_DURATION_MS)
   return {
-    x: interpolate(state.ledges[state.previousLedgeIndex].x, state.ledges[state.ledgeIndex].x, progress),
-    y: getCourseY(interpolate(state.previousLedgeIndex, state.ledgeIndex, easeOut(progress))) - 20 * computeHop(ageMs, MOVE_DURATION_MS).height,
+    x: interpolateNumber(state.ledges[state.previousLedgeIndex].x, state.ledges[state.ledgeIndex].x, progress),
+    y: getCourseY(interpolateNumber(state.previousLedgeIndex, state.ledgeIndex, easeOut(progress))) - 20 * computeHop(ageMs, MOVE_DURATION_MS).height,
   }
 }
 
@@ -97,7 +97,7 @@ function drawSwimmer(painter: Painter, { state, ambientMs }: ClimbingFrame): voi
 
 function drawProgressTrack(painter: Painter, { state }: ClimbingFrame): void {
   const { x, top, bottom } = PROGRESS_TRACK
-  const getY = (height: number): number => interpolate(bottom, top, clamp(height / SUMMIT_LEDGE_INDEX, 0, 1))
+  const getY = (height: number): number => interpolateNumber(bottom, top, clampNumber(height / SUMMIT_LEDGE_INDEX, 0, 1))
   painter.drawCached('climbing-progress', () => {
     const zoneHeight = (bottom - top) / ZONE_PALETTES.length
     painter.drawLine({ x, y: top }, { x, y: bottom }, { color: PANEL_COLOR, strokeWidth: 16 })

@@ -3,7 +3,7 @@ import { createVerticalGradient, mixColors } from '@/components/games/scene/pain
 import { CLOUD_PATH, drawSky, drawStars, OVERSCAN } from '@/components/games/scene/scenery'
 import { getZoneIndex, LEDGES_PER_ZONE, SUMMIT_LEDGE_INDEX } from '@/games/climbing/climbing-course'
 import { getCourseY, LEDGE_SPACING } from '@/games/climbing/climbing-simulation'
-import { computeModulo, computeProgress, interpolate } from '@/games/math'
+import { computeModulo, computeProgress, interpolateNumber } from '@/games/math'
 
 import type { Painter } from '@/components/games/scene/painter'
 import type { SceneFrame } from '@/components/games/scene/scene'
@@ -71,7 +71,7 @@ export function drawBackdrop(painter: Painter, frame: ClimbingFrame): void {
   painter.drawGroup({ opacity: night }, () => drawStars(painter, frame, 560))
   if (night > 0)
     drawAurora(painter, frame, night)
-  const sunY = interpolate(130, 640, progress)
+  const sunY = interpolateNumber(130, 640, progress)
   painter.drawGlow(24, sunY, 150, { color: '#FEF3C7', opacity: 0.9 * (1 - night), isAdditive: false })
   painter.drawCircle(24, sunY, 32, { color: '#FFFBEB', opacity: 1 - night })
 

@@ -2,7 +2,7 @@ import { computeNoise, computeOscillation } from '@/components/games/scene/anima
 import { drawFox } from '@/components/games/scene/fox'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { drawSky, drawStars } from '@/components/games/scene/scenery'
-import { clamp, computeModulo, computeProgress, interpolate } from '@/games/math'
+import { clampNumber, computeModulo, computeProgress, interpolateNumber } from '@/games/math'
 import { getMultiplier, getSectionKind, TARGET_POSITION } from '@/games/rhythm/rhythm-simulation'
 
 import type { FoxPose } from '@/components/games/scene/fox'
@@ -48,7 +48,7 @@ export function computeBeatPulse(frame: RhythmFrame): number {
 function drawSun(painter: Painter, frame: RhythmFrame, palette: RhythmPalette): void {
   const pulse = computeBeatPulse(frame)
   // The sun sits lower on a short screen, where it would be behind the score.
-  const sunY = interpolate(250, 164, computeProgress(frame.viewport.top, 0, -150))
+  const sunY = interpolateNumber(250, 164, computeProgress(frame.viewport.top, 0, -150))
   painter.drawGlow(CENTRE_X, sunY, 230, { color: palette.neon, opacity: 0.45 + 0.12 * pulse })
   painter.drawGroup({ x: CENTRE_X, y: sunY, scale: 1 + 0.025 * pulse }, () => painter.drawCached(`rhythm-sun:${frame.state.trackId}`, () => {
     const color = createVerticalGradient(-SUN_RADIUS, SUN_RADIUS, palette.sun)
@@ -178,7 +178,7 @@ export function drawStage(painter: Painter, frame: RhythmFrame, palette: RhythmP
   painter.drawRect(platform, '#150A2B')
   painter.drawRect(platform, { color: palette.neon, strokeWidth: 2 })
   const lightCount = 20
-  const litCount = clamp(frame.timeMs / frame.state.durationMs, 0, 1) * lightCount
+  const litCount = clampNumber(frame.timeMs / frame.state.durationMs, 0, 1) * lightCount
   for (let index = 0; index < lightCount; index++)
     painter.drawRect({ x: CENTRE_X - 114 + index * 11.5, y: STAGE_Y + 5, width: 9, height: 8, cornerRadius: 2 }, index < litCount ? '#FDE047' : '#FFFFFF26')
   drawDancer(painter, frame)

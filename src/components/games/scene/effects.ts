@@ -1,5 +1,5 @@
 import { formatCount } from '@/domain/format'
-import { computeProgress, FULL_TURN, interpolate } from '@/games/math'
+import { computeProgress, FULL_TURN, interpolateNumber } from '@/games/math'
 
 import { computeDecay, computeNoise, computeOscillation, easeOut, easeOutBack } from './animation'
 import { getEffectAgeMs } from './scene'
@@ -52,11 +52,11 @@ export function drawBurst(painter: Painter, effect: ActiveEffect, options: Burst
   for (let index = 0; index < count; index++) {
     const seed = effect.id * 31 + index
     const angle = (direction + spread * ((index + computeNoise(seed, 1)) / count - 0.5)) / 360 * FULL_TURN
-    const distance = options.distance * interpolate(0.35, 1, computeNoise(seed, 2)) * easeOut(progress)
+    const distance = options.distance * interpolateNumber(0.35, 1, computeNoise(seed, 2)) * easeOut(progress)
     drawParticle(painter, shape, {
       origin: { x: effect.x, y: effect.y + fallDistance * progress ** 2 },
       offset: { x: Math.cos(angle) * distance, y: Math.sin(angle) * distance },
-      size: options.size * interpolate(0.55, 1, computeNoise(seed, 3)) * (1 - progress ** 2),
+      size: options.size * interpolateNumber(0.55, 1, computeNoise(seed, 3)) * (1 - progress ** 2),
       rotation: (computeNoise(seed, 4) - 0.5) * 900 * (progress + 0.3),
       color: colors[index % colors.length],
     })

@@ -1,4 +1,4 @@
-import { computeModulo, interpolate } from '@/games/math'
+import { computeModulo, interpolateNumber } from '@/games/math'
 
 import { computeNoise, computeOscillation } from './animation'
 import { SPARKLE_PATH } from './effects'
@@ -24,14 +24,14 @@ const TWINKLING_STAR_COUNT = 9
 /** Stars from the top of the screen down to `bottom`, a constant. They fade toward it. */
 export function drawStars(painter: Painter, { viewport, ambientMs }: SceneContext, bottom: number): void {
   const getPosition = (index: number): Point => ({
-    x: interpolate(viewport.left, viewport.right, computeNoise(index, 11)),
-    y: interpolate(viewport.top, bottom, computeNoise(index, 12)),
+    x: interpolateNumber(viewport.left, viewport.right, computeNoise(index, 11)),
+    y: interpolateNumber(viewport.top, bottom, computeNoise(index, 12)),
   })
   painter.drawCached(`stars:${bottom}`, () => {
     const starCount = viewport.width * (bottom - viewport.top) / WORLD_AREA_PER_STAR
     for (let index = TWINKLING_STAR_COUNT; index < starCount; index++) {
       const { x, y } = getPosition(index)
-      painter.drawCircle(x, y, interpolate(0.5, 1.5, computeNoise(index, 13) ** 2), { color: '#FFFFFF', opacity: 0.9 - 0.8 * computeNoise(index, 12) })
+      painter.drawCircle(x, y, interpolateNumber(0.5, 1.5, computeNoise(index, 13) ** 2), { color: '#FFFFFF', opacity: 0.9 - 0.8 * computeNoise(index, 12) })
     }
   })
   for (let index = 0; index < TWINKLING_STAR_COUNT; index++) {

@@ -1,7 +1,7 @@
 import { computeNoise, computeOscillation } from '@/components/games/scene/animation'
 import { createVerticalGradient } from '@/components/games/scene/paint-style'
 import { CLOUD_PATH, drawMoon, drawSky, drawStars, OVERSCAN } from '@/components/games/scene/scenery'
-import { computeModulo, interpolate } from '@/games/math'
+import { computeModulo, interpolateNumber } from '@/games/math'
 
 import type { Painter, Rect } from '@/components/games/scene/painter'
 import type { SceneContext } from '@/components/games/scene/scene'
@@ -49,8 +49,8 @@ function drawRoof(painter: Painter, { x, y, width }: Rect, noise: number, color:
 
 function drawSkyline(painter: Painter, viewport: Viewport, { seed, minTop, maxTop, color, edgeColor, windowColors }: Skyline): void {
   for (let x = viewport.left - OVERSCAN - 9 * seed, index = seed * 100; x < viewport.right + OVERSCAN; index++) {
-    const y = interpolate(minTop, maxTop, computeNoise(index, 1))
-    const building = { x, y, width: interpolate(30, 52, computeNoise(index, 2)), height: viewport.bottom + OVERSCAN - y }
+    const y = interpolateNumber(minTop, maxTop, computeNoise(index, 1))
+    const building = { x, y, width: interpolateNumber(30, 52, computeNoise(index, 2)), height: viewport.bottom + OVERSCAN - y }
     drawRoof(painter, building, computeNoise(index, 3), color)
     painter.drawRect(building, color)
     painter.drawRect({ ...building, x: x + building.width - 2.5, width: 2.5 }, edgeColor)

@@ -1,6 +1,6 @@
 import { computeDecay, computeOscillation } from '@/components/games/scene/animation'
 import { computeShake, drawBurst, drawEffects, drawFlash, drawFloatingText, drawRing, TEXT_OUTLINE_COLOR } from '@/components/games/scene/effects'
-import { clamp, interpolate } from '@/games/math'
+import { clampNumber, interpolateNumber } from '@/games/math'
 import { AIRCRAFT_X, CRATE_DURATION_MS, CRATE_OPEN_Y, DUEL_DURATION_MS, getAircraftY, getHealthPercent, isCrateFalling, MAX_HEALTH, SHOT_FLIGHT_MS, STREAK_PER_SHIELD } from '@/games/versus/aircraft-duel-simulation'
 import { ARENA_CENTRE, getOpponentIndex, mirrorX, PLAYER_INDICES } from '@/games/versus/versus-match'
 
@@ -52,8 +52,8 @@ function drawShot(painter: Painter, { kind, ownerIndex, fireTimeMs }: Shot, time
   if (progress > 1)
     return
   const { color } = SIDE_STYLES[ownerIndex]
-  const x = mirrorX(interpolate(AIRCRAFT_X + MUZZLE_OFFSET, mirrorX(AIRCRAFT_X + MUZZLE_OFFSET / 2, 1), progress), ownerIndex)
-  const y = interpolate(getAircraftY(fireTimeMs, ownerIndex), getAircraftY(fireTimeMs + SHOT_FLIGHT_MS[kind], getOpponentIndex(ownerIndex)), progress)
+  const x = mirrorX(interpolateNumber(AIRCRAFT_X + MUZZLE_OFFSET, mirrorX(AIRCRAFT_X + MUZZLE_OFFSET / 2, 1), progress), ownerIndex)
+  const y = interpolateNumber(getAircraftY(fireTimeMs, ownerIndex), getAircraftY(fireTimeMs + SHOT_FLIGHT_MS[kind], getOpponentIndex(ownerIndex)), progress)
   painter.drawGroup({ x, y, scaleX: ownerIndex === 0 ? 1 : -1 }, () => {
     if (kind === 'rocket') {
       painter.drawGlow(-40, 0, 56, { color: '#FB923C', isAdditive: false })
@@ -70,9 +70,9 @@ function drawShot(painter: Painter, { kind, ownerIndex, fireTimeMs }: Shot, time
 /** It drifts towards the player who is jumping more. */
 function drawCrate(painter: Painter, { state, ambientMs }: DuelFrame): void {
   const progress = (state.timeMs - state.crateTimesMs[0]) / CRATE_DURATION_MS
-  const rightLead = clamp(state.aircraft[1].cratePullCount - state.aircraft[0].cratePullCount, -4, 4)
+  const rightLead = clampNumber(state.aircraft[1].cratePullCount - state.aircraft[0].cratePullCount, -4, 4)
   const canopyColor = rightLead === 0 ? '#F43F5E' : SIDE_STYLES[rightLead < 0 ? 0 : 1].color
-  painter.drawGroup({ x: ARENA_CENTRE.x + 12 * rightLead, y: interpolate(60, CRATE_OPEN_Y, progress), rotation: 7 * computeOscillation(ambientMs, 1500) }, () => {
+  painter.drawGroup({ x: ARENA_CENTRE.x + 12 * rightLead, y: interpolateNumber(60, CRATE_OPEN_Y, progress), rotation: 7 * computeOscillation(ambientMs, 1500) }, () => {
     painter.drawPath('M-42-52L-18-16M42-52L18-16M-14-52L-6-16M14-52L6-16', { color: '#FFFFFFCC', strokeWidth: 1.5 })
     painter.drawPath('M-44-50C-40-98 40-98 44-50Q29-60 15-50Q0-60-15-50Q-29-60-44-50Z', canopyColor)
     painter.drawPath('M-15-50Q-14-78 0-86Q14-78 15-50Q0-60-15-50Z', '#FFFFFF')
@@ -91,7 +91,7 @@ function drawGauges(painter: Painter, { state, timeMs }: DuelFrame, playerIndex:
     const from = { x: mirrorX(startX, playerIndex), y: barY }
     painter.drawLine(from, { x: mirrorX(innerX, playerIndex), y: barY }, { ...style, color: '#FFFFFF26' })
     if (fraction > 0)
-      painter.drawLine(from, { x: mirrorX(interpolate(startX, innerX, fraction), playerIndex), y: barY }, style)
+      painter.drawLine(from, { x: mirrorX(interpolateNumber(startX, innerX, fraction), playerIndex), y: barY }, style)
   }
   const isFlashing = shield === 0 && computeDecay(timeMs - lastHitTimeMs, 90) > 0
   painter.drawRect({ x: mirrorX(191, playerIndex) - 111, y: 14, width: 222, height: 64, cornerRadius: 20 }, PANEL_COLOR)

@@ -1,7 +1,7 @@
 import { computeDecay, computeHop, computeOscillation, easeOutBack } from '@/components/games/scene/animation'
 import { drawBanner, drawBurst, drawEffects, drawFlash, drawFloatingText, drawRing, TEXT_OUTLINE_COLOR } from '@/components/games/scene/effects'
 import { drawFox } from '@/components/games/scene/fox'
-import { computeProgress, interpolate } from '@/games/math'
+import { computeProgress, interpolateNumber } from '@/games/math'
 import { FRENZY_START_MS, getCurrentBalloon, GOLDEN_LIFETIME_MS, NOZZLE_POSITION, PARTY_DURATION_MS } from '@/games/versus/balloon-party-simulation'
 import { ARENA_CENTRE, mirrorX, PLAYER_INDICES, VERSUS_SIDES } from '@/games/versus/versus-match'
 
@@ -84,7 +84,7 @@ function drawCurrentBalloon(painter: Painter, { state, timeMs, ambientMs }: Part
   const balloon = getCurrentBalloon(state, playerIndex)
   const shownAir = air - 1 + easeOutBack(computeProgress(timeMs - lastPumpTimeMs, 0, INFLATION_DURATION_MS))
   const fullness = Math.max(0, shownAir) / (balloon.pumpCount - 1)
-  const scale = interpolate(BALLOON_SCALE_RANGE[0], BALLOON_SCALE_RANGE[1] * (0.6 + 0.05 * balloon.pumpCount), fullness)
+  const scale = interpolateNumber(BALLOON_SCALE_RANGE[0], BALLOON_SCALE_RANGE[1] * (0.6 + 0.05 * balloon.pumpCount), fullness)
   const rotation = 3 * computeOscillation(ambientMs, 1900, playerIndex / 2) + (fullness > 0.9 ? 1.5 * computeOscillation(ambientMs, 90) : 0)
   const x = mirrorX(NOZZLE_POSITION.x, playerIndex)
   painter.drawGroup({ x, y: NOZZLE_POSITION.y, scale, rotation }, () => {
